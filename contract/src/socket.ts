@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { errorReply } from './errors';
+
+export const SOCKET_PATH = '/ws';
+export const MAX_FRAME_BYTES = 32 * 1024;
+
+/** The server closes with this code when the token is bad or the session has ended. */
+export const CLOSED_UNAUTHENTICATED = 4401;
+
+/**
+ * What the app sends. A frame is JSON: `{type, ...fields}`. The first is `auth`, so that no token
+ * stands in a URL; the server answers `ready`.
+ */
+export const clientEvents = {
+  auth: z.object({ accessToken: z.string().max(1000) }),
+};
+
+/** What the server sends. */
+export const serverEvents = {
+  ready: z.object({}),
+  /** A frame was refused. `clientId` is that frame's, if it had one. */
+  error: errorReply.extend({ clientId: z.string().optional() }),
+};
+
+export type ClientEventType = keyof typeof clientEvents;
+export type ClientEvent<T extends ClientEventType> = z.output<(typeof clientEvents)[T]>;
+
+export type ServerEventType = keyof typeof serverEvents;
+export type ServerEvent<T extends ServerEventType> = z.output<(typeof serverEvents)[T]>;

@@ -1,0 +1,3 @@
+export { type ColorName, type Palette, shadows, type Tone, tones } from './palettes';
+export { type Scheme, schemePreference, themed, useColors, useScheme } from './scheme';
+export { radius, size, space, type TextVariant, typography } from './tokens';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { authErrors } from './auth/errors';
 import { catalogErrors } from './catalog/errors';
+import { identityErrors } from './identity/errors';
 import { photoErrors } from './photos/errors';
 
 const commonErrors = {
@@ -23,6 +24,7 @@ export const ERROR_STATUS = {
   ...commonErrors,
   ...authErrors,
   ...catalogErrors,
+  ...identityErrors,
   ...photoErrors,
 } as const;
 

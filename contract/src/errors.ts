@@ -4,6 +4,7 @@ import { authErrors } from './auth/errors';
 import { catalogErrors } from './catalog/errors';
 import { identityErrors } from './identity/errors';
 import { photoErrors } from './photos/errors';
+import { stockErrors } from './stock/errors';
 
 const commonErrors = {
   invalid_input: 400,
@@ -26,6 +27,7 @@ export const ERROR_STATUS = {
   ...catalogErrors,
   ...identityErrors,
   ...photoErrors,
+  ...stockErrors,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

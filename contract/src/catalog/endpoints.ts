@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 import { endpoint } from '../endpoint';
 import { byId, pageOf, pageQuery } from '../values';
-import { car, carFacets, carFilters, carForm } from './records';
+import { car, carFacets, carFilters, carForm, staffCar, staffCarFilters } from './records';
 import { CAR_SORTS } from './values';
+
+const paging = { ...pageQuery.shape, sort: z.enum(CAR_SORTS).default('newest') };
 
 export const catalogEndpoints = {
   search: endpoint({
@@ -11,7 +13,7 @@ export const catalogEndpoints = {
     path: '/cars',
     access: 'guest',
     summary: 'A page of the catalog',
-    query: carFilters.extend({ ...pageQuery.shape, sort: z.enum(CAR_SORTS).default('newest') }),
+    query: carFilters.extend(paging),
     reply: pageOf(car).extend({ total: z.int() }),
   }),
   facets: endpoint({
@@ -29,21 +31,37 @@ export const catalogEndpoints = {
     params: byId,
     reply: car,
   }),
+  searchStock: endpoint({
+    method: 'GET',
+    path: '/staff/cars',
+    access: 'staff',
+    summary: 'A page of all stock, unlisted cars included',
+    query: staffCarFilters.extend(paging),
+    reply: pageOf(staffCar).extend({ total: z.int() }),
+  }),
+  readStock: endpoint({
+    method: 'GET',
+    path: '/staff/cars/:id',
+    access: 'staff',
+    summary: 'A car, listed or not',
+    params: byId,
+    reply: staffCar,
+  }),
   publish: endpoint({
     method: 'POST',
     path: '/staff/cars',
     access: 'staff',
     summary: 'Publish a car',
     body: carForm,
-    reply: car,
+    reply: staffCar,
   }),
   edit: endpoint({
     method: 'PATCH',
     path: '/staff/cars/:id',
     access: 'staff',
-    summary: 'Edit a car or change its status',
+    summary: 'Edit a car, change its status, unlist or relist it',
     params: byId,
     body: carForm.partial(),
-    reply: car,
+    reply: staffCar,
   }),
 };

@@ -49,6 +49,20 @@ export const car = z.object({
 });
 export type Car = z.infer<typeof car>;
 
+/** What may keep a car from everyone else: an open lot, an auction win or a signed loan. */
+export const HOLD_KINDS = ['lot', 'win', 'loan'] as const;
+export type HoldKind = (typeof HOLD_KINDS)[number];
+
+export const staffCar = car.extend({
+  /** An unlisted car is seen by staff only. */
+  listed: z.boolean(),
+  /** While a car is held, its status, VIN, price and listing cannot be changed. */
+  hold: z.enum(HOLD_KINDS).nullable(),
+  /** Photos on hosts that the app may not load. An edit keeps them. */
+  hiddenPhotoCount: z.int(),
+});
+export type StaffCar = z.infer<typeof staffCar>;
+
 export const carFilters = z
   .object({
     q: optionalText(200),
@@ -70,6 +84,13 @@ export const carFilters = z
   })
   .partial();
 export type CarFilters = z.output<typeof carFilters>;
+
+export const staffCarFilters = carFilters.extend({
+  listed: flag.optional(),
+  status: z.enum(CAR_STATUSES).optional(),
+  dealershipId: id.optional(),
+});
+export type StaffCarFilters = z.output<typeof staffCarFilters>;
 
 /** What the filters can be set to: the makes, models and cities in stock, sorted by name. */
 export const carFacets = z.object({
@@ -96,5 +117,6 @@ export const carForm = z.object({
   vin: vin.nullish(),
   loanAvailable: z.boolean().optional(),
   status: z.enum(CAR_STATUSES).optional(),
+  listed: z.boolean().optional(),
 });
 export type CarForm = z.output<typeof carForm>;

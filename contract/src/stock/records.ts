@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+export const MAX_STOCK_FILE_BYTES = 50 * 1024 * 1024;
+export const MAX_STOCK_ROWS = 250_000;
+
+export const importReport = z.object({
+  created: z.int(),
+  updated: z.int(),
+  unchanged: z.int(),
+  /** Cars that left a named feed. */
+  unlisted: z.int(),
+  /** `row` is a car's place in the file, from 1, not counting titles, headers or blank rows. */
+  rejected: z.array(z.object({ row: z.int(), reason: z.string() })),
+  warnings: z.array(z.string()),
+});
+export type ImportReport = z.infer<typeof importReport>;

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { authErrors } from './auth/errors';
 import { catalogErrors } from './catalog/errors';
 import { identityErrors } from './identity/errors';
+import { lenderErrors } from './lenders/errors';
+import { loanErrors } from './loans/errors';
 import { photoErrors } from './photos/errors';
 import { stockErrors } from './stock/errors';
 
@@ -26,6 +28,8 @@ export const ERROR_STATUS = {
   ...authErrors,
   ...catalogErrors,
   ...identityErrors,
+  ...lenderErrors,
+  ...loanErrors,
   ...photoErrors,
   ...stockErrors,
 } as const;

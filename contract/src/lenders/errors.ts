@@ -1,0 +1,3 @@
+export const lenderErrors = {
+  too_many_programmes: 409,
+} as const;

@@ -1,0 +1,146 @@
+/** A loan as the formulas see it. The rate has at most four decimals. */
+export interface Borrowing {
+  amountRub: number;
+  ratePct: number;
+  termMonths: number;
+}
+
+export interface Instalment {
+  paymentKop: number;
+  interestKop: number;
+  principalKop: number;
+  /** What is still owed after this payment. */
+  balanceKop: number;
+}
+
+export const KOPECKS_IN_RUB = 100;
+
+// Percentages are counted in ten-thousandths, so that all money is worked out in integers.
+const UNITS_IN_PCT = 10_000;
+const UNITS_IN_WHOLE = 100 * UNITS_IN_PCT;
+const MONTHLY_RATE_DIVISOR = 12 * UNITS_IN_WHOLE;
+
+function unitsOf(pct: number): number {
+  return Math.round(pct * UNITS_IN_PCT);
+}
+
+/** value × multiplier / divisor, half up. Dividing first keeps every step below 2^53. */
+function scale(value: number, multiplier: number, divisor: number): number {
+  const whole = Math.floor(value / divisor);
+  const rest = value - whole * divisor;
+  return whole * multiplier + Math.floor((2 * rest * multiplier + divisor) / (2 * divisor));
+}
+
+/** A percentage of an amount, half up. */
+export function shareOf(amount: number, pct: number): number {
+  return scale(amount, unitsOf(pct), UNITS_IN_WHOLE);
+}
+
+/** The least whole amount that is at least this percentage of another. */
+export function leastShareOf(amount: number, pct: number): number {
+  return Math.ceil((amount * unitsOf(pct)) / UNITS_IN_WHOLE);
+}
+
+/** P·r / (1 − (1 + r)^−n) as an exact fraction, prepared once to price many amounts. Half up. */
+export function annuity(ratePct: number, termMonths: number): (amount: number) => number {
+  const rate = BigInt(unitsOf(ratePct));
+  if (rate === 0n) return amount => scale(amount, 1, termMonths);
+  const one = BigInt(MONTHLY_RATE_DIVISOR);
+  const grown = (one + rate) ** BigInt(termMonths);
+  const half = one * (grown - one ** BigInt(termMonths));
+  const numerator = 2n * rate * grown;
+  const denominator = 2n * half;
+  return amount => Number((BigInt(amount) * numerator + half) / denominator);
+}
+
+export function monthlyPaymentRub({ amountRub, ratePct, termMonths }: Borrowing): number {
+  return annuity(ratePct, termMonths)(amountRub);
+}
+
+/** Pays a debt down by a level payment. The last one clears the balance, at the term or before. */
+export function amortise(
+  debtKop: number,
+  levelPaymentKop: number,
+  { ratePct, termMonths }: Omit<Borrowing, 'amountRub'>,
+): Instalment[] {
+  const rate = unitsOf(ratePct);
+  const instalments: Instalment[] = [];
+  let balanceKop = debtKop;
+  for (let month = 1; balanceKop > 0; month++) {
+    const interestKop = scale(balanceKop, rate, MONTHLY_RATE_DIVISOR);
+    const levelPrincipalKop = Math.max(0, levelPaymentKop - interestKop);
+    const principalKop = month < termMonths ? Math.min(balanceKop, levelPrincipalKop) : balanceKop;
+    balanceKop -= principalKop;
+    instalments.push({
+      paymentKop: principalKop + interestKop,
+      interestKop,
+      principalKop,
+      balanceKop,
+    });
+  }
+  return instalments;
+}
+
+export function instalmentsOf(loan: Borrowing, monthlyRub = monthlyPaymentRub(loan)): Instalment[] {
+  return amortise(loan.amountRub * KOPECKS_IN_RUB, monthlyRub * KOPECKS_IN_RUB, loan);
+}
+
+export function totalInterestKop(instalments: readonly Instalment[]): number {
+  return instalments.reduce((sum, { interestKop }) => sum + interestKop, 0);
+}
+
+const RATE_TOLERANCE = 1e-12;
+
+/**
+ * The full cost of credit in percent: 1200 × the monthly internal rate of return, to three
+ * decimals. Present value is convex in the rate, so Newton's method climbs to it from zero.
+ */
+export function fullCostPct(received: number, monthlyPayments: readonly number[]): number {
+  let rate = 0;
+  let step;
+  do {
+    const discount = 1 / (1 + rate);
+    let value = -received;
+    let slope = 0;
+    let factor = 1;
+    let month = 0;
+    for (const payment of monthlyPayments) {
+      month++;
+      factor *= discount;
+      value += payment * factor;
+      slope += month * payment * factor;
+    }
+    step = value / (slope * discount);
+    rate += step;
+  } while (step > RATE_TOLERANCE);
+  return Math.round(rate * 1200 * 1000) / 1000;
+}
+
+export interface LoanCost {
+  monthlyRub: number;
+  /** Insurance that the lender requires. It is paid on day one and never added to the loan. */
+  requiredCostRub: number;
+  pskPct: number;
+  /** The overpayment: interest plus the required cost. */
+  pskKop: number;
+  /** The loan plus the overpayment. */
+  totalKop: number;
+}
+
+export function costOf(loan: Borrowing, requiredCostPct = 0): LoanCost {
+  const monthlyRub = monthlyPaymentRub(loan);
+  const instalments = instalmentsOf(loan, monthlyRub);
+  const requiredCostRub = shareOf(loan.amountRub, requiredCostPct);
+  const pskKop = totalInterestKop(instalments) + requiredCostRub * KOPECKS_IN_RUB;
+  const pskPct = fullCostPct(
+    (loan.amountRub - requiredCostRub) * KOPECKS_IN_RUB,
+    instalments.map(({ paymentKop }) => paymentKop),
+  );
+  const totalKop = loan.amountRub * KOPECKS_IN_RUB + pskKop;
+  return { monthlyRub, requiredCostRub, pskPct, pskKop, totalKop };
+}
+
+/** All monthly loan payments as a percentage of monthly income, to one decimal. */
+export function debtBurdenPct(paymentsRub: number, incomeRub: number): number {
+  return scale(paymentsRub, 1000, incomeRub) / 10;
+}

@@ -1,0 +1,41 @@
+import type { HistoryCheck } from '@car-marketplace/contract/history/checks';
+import { LEGAL_RISK_TYPES } from '@car-marketplace/contract/history/verdicts';
+
+import { compareDates } from './canonical';
+import {
+  mergeAccidents,
+  mergeLegalRisks,
+  mergeOwners,
+  mergeServiceRecords,
+  mergeUsage,
+} from './findings';
+import { collectReadings } from './mileage';
+import { latestInstant, readSection } from './sections';
+
+/** What the checks say together, before the listing and the time come into it. */
+export function establishFacts(checks: readonly HistoryCheck[]) {
+  const sections = {
+    accidents: readSection(checks, 'accidents'),
+    pledge: readSection(checks, 'pledge'),
+    restriction: readSection(checks, 'restriction'),
+    wanted: readSection(checks, 'wanted'),
+    service: readSection(checks, 'service'),
+    mileage: readSection(checks, 'mileage'),
+    owners: readSection(checks, 'owners'),
+    usage: readSection(checks, 'usage'),
+  };
+  return {
+    sections,
+    accidents: mergeAccidents(sections.accidents.answers),
+    legalRisks: LEGAL_RISK_TYPES.flatMap(type =>
+      mergeLegalRisks(type, sections[type].answers),
+    ).sort((a, b) => compareDates(a.date, b.date)),
+    serviceRecords: mergeServiceRecords(sections.service.answers),
+    readings: collectReadings([...sections.mileage.answers, ...sections.service.answers]),
+    owners: mergeOwners(sections.owners.answers),
+    usage: mergeUsage(sections.usage.answers),
+    updatedAt: latestInstant(checks.map(({ checkedAt }) => Date.parse(checkedAt))),
+  };
+}
+
+export type HistoryFacts = ReturnType<typeof establishFacts>;

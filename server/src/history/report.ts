@@ -1,0 +1,77 @@
+import type { HistoryCheck } from '@car-marketplace/contract/history/checks';
+import type { SectionCheck, VinReport } from '@car-marketplace/contract/history/records';
+import { LEGAL_RISK_TYPES } from '@car-marketplace/contract/history/verdicts';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { concernsOf, digestOf, freshUntil, verdictOf } from './digest';
+import { establishFacts } from './facts';
+import { judgeMileage } from './mileage';
+import type { Section } from './sections';
+import { buildTimeline } from './timeline';
+
+/** All that history knows of a car. The mileage is null for a VIN whose car has not arrived. */
+export interface Listing {
+  vin: string | null;
+  mileageKm: number | null;
+}
+
+function lasting({ check }: Section<unknown>): SectionCheck {
+  return { ...check, stale: false };
+}
+
+function perishable({ check, answers: [latest] }: Section<unknown>, now: Date): SectionCheck {
+  return { ...check, stale: latest !== undefined && now.getTime() > freshUntil(latest.checkedAt) };
+}
+
+/** Neither the order of the checks nor their repetition changes the report. */
+export function buildReport(
+  checks: readonly HistoryCheck[],
+  listing: Listing,
+  now: Date,
+): VinReport {
+  const facts = establishFacts(checks);
+  const { sections } = facts;
+  const digest = digestOf(facts);
+  const asOf = now.toISOString().slice(0, 10);
+  const mileage = judgeMileage(facts.readings, listing.mileageKm, asOf);
+  return {
+    vin: listing.vin,
+    verdict: verdictOf(digest, listing.mileageKm, now),
+    concerns: concernsOf(digest, listing.mileageKm),
+    checks: {
+      accidents: lasting(sections.accidents),
+      pledge: perishable(sections.pledge, now),
+      restriction: perishable(sections.restriction, now),
+      wanted: perishable(sections.wanted, now),
+      service: lasting(sections.service),
+      mileage: lasting(sections.mileage),
+      owners: lasting(sections.owners),
+      usage: lasting(sections.usage),
+    },
+    accidents: facts.accidents,
+    legalRisks: facts.legalRisks,
+    serviceRecords: facts.serviceRecords,
+    mileage,
+    owners: facts.owners,
+    usage: facts.usage,
+    timeline: buildTimeline(facts, mileage),
+    asOf,
+    updatedAt: facts.updatedAt,
+  };
+}
+
+/** The last moment at which the passing of time alone leaves the report as it is. */
+export function reportHoldsUntil({ asOf, checks }: VinReport): number {
+  const lapses = LEGAL_RISK_TYPES.map(type => checks[type]).flatMap(({ checkedAt, stale }) =>
+    checkedAt && !stale ? [freshUntil(Date.parse(checkedAt))] : [],
+  );
+  return Math.min(Date.parse(asOf) + millisecondsInDay - 1, ...lapses);
+}
+
+/** All three legal sections have a fresh answer, and none holds an active record. */
+export function isLegallyClear({ checks, legalRisks }: VinReport): boolean {
+  const areFresh = LEGAL_RISK_TYPES.map(type => checks[type]).every(
+    ({ state, stale }) => (state === 'clear' || state === 'found') && !stale,
+  );
+  return areFresh && !legalRisks.some(({ active }) => active);
+}

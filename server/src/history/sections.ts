@@ -1,0 +1,70 @@
+import type { FindingOf, HistoryCheck } from '@car-marketplace/contract/history/checks';
+import type { SectionCheck } from '@car-marketplace/contract/history/records';
+import { type HistorySection, isOwnSource } from '@car-marketplace/contract/history/values';
+
+import { canonicalJson, compareText, distinctSorted } from './canonical';
+
+/** One source's list for one section. */
+export interface Answer<F> {
+  source: string;
+  checkedAt: number;
+  findings: F[];
+}
+
+export interface Section<F> {
+  /** The answers that stand, the latest first, in an order that their arrival does not affect. */
+  answers: Answer<F>[];
+  check: Omit<SectionCheck, 'stale'>;
+}
+
+function inCanonicalOrder<T>(values: readonly T[]): T[] {
+  if (values.length < 2) return [...values];
+  const distinct = new Map(values.map(value => [canonicalJson(value), value]));
+  return [...distinct].sort(([a], [b]) => compareText(a, b)).map(([, value]) => value);
+}
+
+/** A source's latest answer replaces its earlier ones. Our own records all stand. */
+function standing<F>(answers: Answer<F>[]): Answer<F>[] {
+  const latest = new Map<string, number>();
+  for (const { source, checkedAt } of answers) {
+    latest.set(source, Math.max(checkedAt, latest.get(source) ?? checkedAt));
+  }
+  const current = answers
+    .filter(({ source, checkedAt }) => isOwnSource(source) || checkedAt === latest.get(source))
+    .map(answer => ({ ...answer, findings: inCanonicalOrder(answer.findings) }));
+  return inCanonicalOrder(current).sort((a, b) => b.checkedAt - a.checkedAt);
+}
+
+export function latestInstant(moments: readonly number[]): string | null {
+  return moments.length > 0 ? new Date(Math.max(...moments)).toISOString() : null;
+}
+
+export function readSection<S extends HistorySection>(
+  checks: readonly HistoryCheck[],
+  section: S,
+): Section<FindingOf<S>> {
+  const given: Answer<FindingOf<S>>[] = [];
+  const failures: { source: string; checkedAt: number }[] = [];
+  for (const check of checks) {
+    const findings = check[section] as FindingOf<S>[] | 'unavailable' | undefined;
+    const origin = { source: check.source, checkedAt: Date.parse(check.checkedAt) };
+    if (findings === 'unavailable') failures.push(origin);
+    else if (findings) given.push({ ...origin, findings });
+  }
+
+  const answers = standing(given);
+  const [newest] = answers;
+  const heard = newest ? answers : failures;
+  const laterFailures = failures.filter(({ checkedAt }) => newest && checkedAt > newest.checkedAt);
+  const withoutAnswer = failures.length > 0 ? 'unavailable' : 'not_checked';
+  const withAnswer = answers.some(({ findings }) => findings.length > 0) ? 'found' : 'clear';
+  return {
+    answers,
+    check: {
+      state: newest ? withAnswer : withoutAnswer,
+      checkedAt: latestInstant(heard.map(({ checkedAt }) => checkedAt)),
+      sources: distinctSorted(heard.map(({ source }) => source)),
+      failedAt: latestInstant(laterFailures.map(({ checkedAt }) => checkedAt)),
+    },
+  };
+}

@@ -5,6 +5,7 @@ import { catalogErrors } from './catalog/errors';
 import { identityErrors } from './identity/errors';
 import { lenderErrors } from './lenders/errors';
 import { loanErrors } from './loans/errors';
+import { historyErrors } from './history/errors';
 import { photoErrors } from './photos/errors';
 import { stockErrors } from './stock/errors';
 
@@ -30,6 +31,7 @@ export const ERROR_STATUS = {
   ...identityErrors,
   ...lenderErrors,
   ...loanErrors,
+  ...historyErrors,
   ...photoErrors,
   ...stockErrors,
 } as const;

@@ -1,4 +1,5 @@
 const day = {
+  transparent: 'transparent',
   page: '#F8FAFC',
   surface: '#FFFFFF',
   muted: '#F1F5F9',

@@ -1,0 +1,35 @@
+import { Image, type ImageProps, type ImageSource } from 'expo-image';
+import { useState } from 'react';
+
+import { themed } from '../../theme';
+
+interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit' | 'priority'> {
+  source: ImageSource;
+  /** Empty where the text beside it says the same. */
+  label: string;
+  /** A smaller copy that is already loaded, shown until the source arrives. */
+  preview?: ImageSource;
+  /** Shown if the source fails to load. */
+  fallback?: ImageSource;
+}
+
+export function Photo({ source, label, preview, fallback, style, ...rest }: PhotoProps) {
+  const styles = useStyles();
+  const [failedUri, setFailedUri] = useState<string>();
+  return (
+    <Image
+      {...rest}
+      source={fallback && failedUri === source.uri ? fallback : source}
+      placeholder={preview}
+      placeholderContentFit={rest.contentFit ?? 'cover'}
+      recyclingKey={source.uri}
+      accessible={label !== ''}
+      accessibilityLabel={label}
+      draggable={false}
+      onError={() => setFailedUri(source.uri)}
+      style={[styles.photo, style]}
+    />
+  );
+}
+
+const useStyles = themed(colors => ({ photo: { backgroundColor: colors.muted } }));

@@ -1,0 +1,64 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AccessibilityInfo, Animated, Platform, Pressable } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { currentToast, type PendingToast } from '../../context/toasts';
+import { radius, shadows, space, themed, tones } from '../../theme';
+import { Icon, TONE_ICONS } from './Icon';
+import { Text } from './Text';
+
+const SHOWN_MS = 4000;
+
+const dismiss = () => currentToast.set(null);
+
+export function ToastHost() {
+  const shown = useSyncExternalStore(currentToast.subscribe, currentToast.get);
+  return shown && <SlidingToast toast={shown} />;
+}
+
+function SlidingToast({ toast }: { toast: PendingToast }) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(-120));
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const slide = Animated.spring(translateY, {
+      toValue: 0,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    slide.start();
+    const timer = setTimeout(dismiss, SHOWN_MS);
+    return () => {
+      slide.stop();
+      clearTimeout(timer);
+    };
+  }, [toast, translateY]);
+
+  return (
+    <Animated.View style={[styles.place, { top, transform: [{ translateY }] }]}>
+      <Pressable role="alert" onPress={dismiss} style={styles.toast}>
+        <Icon name={TONE_ICONS[toast.tone]} color={tones[toast.tone].ink} />
+        <Text variant="label" style={styles.text}>
+          {toast.text}
+        </Text>
+      </Pressable>
+    </Animated.View>
+  );
+}
+
+const useStyles = themed(colors => ({
+  place: { position: 'absolute', left: space.gutter, right: space.gutter, marginTop: space.sm },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  text: { flex: 1 },
+}));

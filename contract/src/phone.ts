@@ -1,12 +1,18 @@
 import { z } from 'zod';
 
-// Every Russian mobile number, and no other, is 9 and nine more digits after the country code.
-const RUSSIAN_MOBILE = /^(?:\+7|7|8)?(9\d{9})$/;
+const RUSSIAN = /^(?:\+7|7|8|(?=9))(\d{10})$/;
+const FOREIGN = /^\+[1-689]\d{7,14}$/;
 
-/** A Russian mobile number in E.164, however it was typed; otherwise null. */
+/** The number in E.164, however it was typed; otherwise null. Without a country code it is Russian. */
 export function normalisePhone(typed: string): string | null {
-  const national = RUSSIAN_MOBILE.exec(typed.replace(/[\s().\p{Pd}\p{Cf}]/gu, ''))?.[1];
-  return national ? `+7${national}` : null;
+  const bare = typed.replace(/[\s().\p{Pd}\p{Cf}]/gu, '');
+  const national = RUSSIAN.exec(bare)?.[1];
+  if (national) return `+7${national}`;
+  return FOREIGN.test(bare) ? bare : null;
+}
+
+export function isRussianMobile(e164: string): boolean {
+  return e164.startsWith('+79');
 }
 
 /** `+79161234567` as `+7 916 123-45-67`. */

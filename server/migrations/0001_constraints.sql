@@ -1,0 +1,2 @@
+-- What Drizzle's tables cannot express.
+CREATE EXTENSION IF NOT EXISTS btree_gist;

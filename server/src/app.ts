@@ -1,0 +1,27 @@
+import { reportFieldProblems } from '@car-marketplace/contract/validation';
+
+import { createIdentify } from './auth/accessTokens';
+import { authRoutes } from './auth/routes';
+import { authUpkeep } from './auth/upkeep';
+import { dealershipRoutes } from './dealerships/routes';
+import { Router } from './platform/http/router';
+import { createHttpServer } from './platform/http/server';
+import { serviceRoutes } from './platform/http/serviceRoutes';
+import type { Platform } from './platform/platform';
+
+/** Every feature, wired together. The demo and production both run exactly this. */
+export async function buildApp(platform: Platform): Promise<Router> {
+  reportFieldProblems();
+  const fastify = await createHttpServer(platform);
+  const identify = createIdentify(platform);
+  const router = new Router(fastify, platform, identify);
+  await serviceRoutes(router, platform);
+
+  authRoutes(router, platform);
+  authUpkeep(platform);
+  dealershipRoutes(router, platform);
+
+  fastify.addHook('onReady', () => platform.sweeps.start());
+  fastify.addHook('onClose', () => platform.sweeps.stop());
+  return router;
+}

@@ -1,0 +1,84 @@
+import type { Database, Transaction } from './database/types';
+import type { Logger } from './log';
+
+/** How a lower feature tells higher ones. The payload travels as JSON: ids, never personal data. */
+export interface DomainEvent<Payload> {
+  name: string;
+  /** Never set; it carries the type. */
+  payload?: Payload;
+}
+
+export function defineEvent<Payload>(name: string): DomainEvent<Payload> {
+  return { name };
+}
+
+type Published = [name: string, payload: unknown];
+type Reaction = (tx: Transaction, payload: never) => Promise<void>;
+type Listener = (payload: never) => Promise<void> | void;
+
+const GAP = 'events.gap';
+
+export class Events {
+  private readonly reactions = new Map<string, Reaction[]>();
+  private readonly listeners = new Map<string, Listener[]>();
+  private readonly uncommitted = new WeakMap<Transaction, Published[]>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly log: Logger,
+  ) {}
+
+  /** Reacts inside the publisher's transaction. Throwing undoes the whole step. */
+  during<P>(event: DomainEvent<P>, react: (tx: Transaction, payload: P) => Promise<void>): void {
+    this.reactions.set(event.name, [...(this.reactions.get(event.name) ?? []), react]);
+  }
+
+  /** Listens on every node after the commit. The publisher's own node finishes before it replies. */
+  after<P>(event: DomainEvent<P>, listener: (payload: P) => Promise<void> | void): void {
+    this.listeners.set(event.name, [...(this.listeners.get(event.name) ?? []), listener]);
+  }
+
+  /** Called when other nodes' events may have been missed, so that caches can rebuild. */
+  afterGap(listener: () => Promise<void> | void): void {
+    this.after({ name: GAP }, listener);
+  }
+
+  async publish<P>(tx: Transaction, event: DomainEvent<P>, payload: P): Promise<void> {
+    const published = this.uncommitted.get(tx);
+    if (!published) throw new Error(`${event.name} was published outside platform.transaction`);
+    published.push([event.name, payload]);
+    for (const react of this.reactions.get(event.name) ?? []) await react(tx, payload as never);
+  }
+
+  async transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+    const published: Published[] = [];
+    const result = await this.database.db.transaction(async tx => {
+      this.uncommitted.set(tx, published);
+      const outcome = await work(tx);
+      if (published.length > 0) await this.database.relay?.send(tx, JSON.stringify(published));
+      return outcome;
+    });
+    await this.deliver(published);
+    return result;
+  }
+
+  async listenToOtherNodes(): Promise<void> {
+    await this.database.relay?.listen(
+      message => void this.deliver(JSON.parse(message) as Published[]),
+      () => void this.deliver([[GAP, undefined]]),
+    );
+  }
+
+  /** The step is committed, so a listener's failure is not the caller's. */
+  private async deliver(published: Published[]): Promise<void> {
+    for (const [event, payload] of published) {
+      for (const listener of this.listeners.get(event) ?? []) {
+        try {
+          await listener(payload as never);
+        } catch (err) {
+          this.log.error({ err, event }, 'An event listener failed');
+        }
+      }
+    }
+  }
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+
+import { SERVER_TIME_HEADER } from '@car-marketplace/contract/headers';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { z } from 'zod';
+
+import { isExemptFromAddressLimits } from '../config';
+import type { Platform } from '../platform';
+import { rateLimited, Refusal } from '../refusal';
+import { replyWithError } from './errors';
+import { forgetOldWrites } from './idempotency';
+import { validatePart } from './validation';
+
+const MAX_JSON_BYTES = 1024 * 1024;
+
+/** Fastify with what every route shares: validation, errors, limits, headers and the access log. */
+export async function createHttpServer(platform: Platform): Promise<FastifyInstance> {
+  const { config, clock } = platform;
+  const loggerInstance: FastifyBaseLogger = platform.log;
+  const fastify = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: 120_000,
+    frameworkErrors: replyWithError,
+  });
+
+  fastify.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => value => ({
+    value: validatePart(schema, httpPart, value),
+  }));
+  // The router serialises. Reply schemas are on the routes for OpenAPI alone.
+  fastify.setSerializerCompiler(() => JSON.stringify);
+  fastify.setErrorHandler(replyWithError);
+  fastify.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'No such route');
+  });
+
+  fastify.addHook('onRequest', (request, reply, done) => {
+    reply.headers({
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+      'x-request-id': request.id,
+      [SERVER_TIME_HEADER]: clock.now().getTime(),
+    });
+    done();
+  });
+  fastify.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
+    // The route's pattern, because a URL may carry a phone, a place or a portal code.
+    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms: reply.elapsedTime });
+    done();
+  });
+
+  await fastify.register(rateLimit, {
+    max: config.requestsPerMinutePerAddress,
+    timeWindow: 60_000,
+    allowList: request => isExemptFromAddressLimits(config, request.ip),
+    errorResponseBuilder: (_request, { ttl }) =>
+      rateLimited('Too many requests from this address', Math.ceil(ttl / 1000)),
+  });
+
+  platform.sweeps.every('forget old idempotency keys', 3600, () => forgetOldWrites(platform));
+  return fastify;
+}

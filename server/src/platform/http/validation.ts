@@ -1,0 +1,36 @@
+import type { z } from 'zod';
+
+import { Refusal } from '../refusal';
+
+const MAX_REPORTED_FIELDS = 20;
+
+/** The value as its schema gives it, or 400 naming each wrong field. */
+export function validated<S extends z.ZodType>(schema: S, value: unknown): z.output<S> {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+
+  const fields: Record<string, string> = {};
+  for (const { path, message } of result.error.issues.slice(0, MAX_REPORTED_FIELDS)) {
+    fields[path.join('.') || 'body'] ??= message;
+  }
+  const summary = Object.entries(fields).map(([field, problem]) => `${field}: ${problem}`);
+  throw new Refusal('invalid_input', summary.join('; '), { fields });
+}
+
+/** Validates one part of a request for Fastify. */
+export function validatePart(schema: z.ZodType, part: string | undefined, value: unknown): unknown {
+  if (part === 'querystring') {
+    // `?priceMax=` is how a form says "not set".
+    const given = Object.entries(value as object).filter(([, text]) => text !== '');
+    return validated(schema, Object.fromEntries(given));
+  }
+  try {
+    return validated(schema, value ?? {});
+  } catch (error) {
+    const isMalformedId =
+      part === 'params' &&
+      error instanceof Refusal &&
+      Object.keys(error.particulars.fields ?? {}).some(name => /^id$|Id$/.test(name));
+    throw isMalformedId ? new Refusal('not_found', 'No such record') : error;
+  }
+}

@@ -1,0 +1,78 @@
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  createPrivateKey,
+  createPublicKey,
+  randomBytes,
+  timingSafeEqual,
+  type KeyObject,
+} from 'node:crypto';
+
+import type { KeySet, KeySets } from './keyFile';
+
+const ID_END = 8;
+const NONCE_END = ID_END + 12;
+const TAG_END = NONCE_END + 16;
+
+function derive({ secret }: KeySet, purpose: string): Buffer {
+  return createHmac('sha256', Buffer.from(secret, 'base64')).update(purpose).digest();
+}
+
+function hashWith(set: KeySet, purpose: string, text: string): string {
+  const digest = createHmac('sha256', derive(set, `hash:${purpose}`)).update(text);
+  return `${set.id}.${digest.digest('base64url')}`;
+}
+
+export function isSameSecret(given: string, expected: string): boolean {
+  const [a, b] = [Buffer.from(given), Buffer.from(expected)];
+  return a.length === b.length && timingSafeEqual(a, b);
+}
+
+/** Everything it makes names its key, so keys can rotate. */
+export class Keyring {
+  readonly evidence: { keyId: string; privateKey: KeyObject; publicKey: KeyObject };
+
+  constructor(private readonly sets: KeySets) {
+    const privateKey = createPrivateKey(sets[0].evidenceKey);
+    this.evidence = { keyId: sets[0].id, privateKey, publicKey: createPublicKey(privateKey) };
+  }
+
+  get ids(): string[] {
+    return this.sets.map(set => set.id);
+  }
+
+  /** AES-256-GCM. `owner` names the record, so a sealed value cannot be moved to another. */
+  seal(plain: Buffer | string, owner: string): Buffer {
+    const [set] = this.sets;
+    const nonce = randomBytes(NONCE_END - ID_END);
+    const cipher = createCipheriv('aes-256-gcm', derive(set, 'seal'), nonce);
+    cipher.setAAD(Buffer.from(owner));
+    const encrypted = [cipher.update(plain), cipher.final()];
+    return Buffer.concat([Buffer.from(set.id), nonce, cipher.getAuthTag(), ...encrypted]);
+  }
+
+  open(sealed: Buffer, owner: string): Buffer {
+    const id = sealed.toString('ascii', 0, ID_END);
+    const set = this.sets.find(candidate => candidate.id === id);
+    if (!set) throw new Error(`Key ${id} is not in the key file`);
+    const nonce = sealed.subarray(ID_END, NONCE_END);
+    const decipher = createDecipheriv('aes-256-gcm', derive(set, 'seal'), nonce);
+    decipher.setAAD(Buffer.from(owner)).setAuthTag(sealed.subarray(NONCE_END, TAG_END));
+    return Buffer.concat([decipher.update(sealed.subarray(TAG_END)), decipher.final()]);
+  }
+
+  /** A keyed hash, for values with too few possibilities for a plain one. */
+  hash(purpose: string, text: string): string {
+    return hashWith(this.sets[0], purpose, text);
+  }
+
+  /** The hash under each key, to look up one that may be older than a rotation. */
+  allHashes(purpose: string, text: string): string[] {
+    return this.sets.map(set => hashWith(set, purpose, text));
+  }
+
+  matches(purpose: string, text: string, hash: string): boolean {
+    return this.allHashes(purpose, text).some(candidate => isSameSecret(hash, candidate));
+  }
+}

@@ -1,0 +1,40 @@
+import { refund, spend, type Allowance } from './allowances';
+import { isExemptFromAddressLimits } from './config';
+import type { Platform } from './platform';
+import { Refusal } from './refusal';
+
+export interface OutgoingSms {
+  phone: string;
+  text: string;
+  /** The network address of whoever asked for it. */
+  address: string;
+  /** The purpose's own limits, on top of those by address and overall. */
+  allowances?: Allowance[];
+}
+
+/**
+ * Sends within the limits and returns the gateway's message id. A failed send is 503
+ * `sms_unavailable` and uses up nothing. It is a network call: never make it in a transaction.
+ */
+export async function sendSms(platform: Platform, sms: OutgoingSms): Promise<string> {
+  const { config, clock, smsGateway } = platform;
+  const allowances = [...(sms.allowances ?? [])];
+  if (!isExemptFromAddressLimits(config, sms.address)) {
+    allowances.push(
+      { bucket: `sms:from:${sms.address}`, count: config.smsPerHourPerAddress, seconds: 3600 },
+      { bucket: 'sms:overall', count: config.smsPerMinuteOverall, seconds: 60 },
+    );
+  }
+  const uses =
+    allowances.length > 0
+      ? await platform.transaction(tx => spend(tx, clock.now(), allowances))
+      : [];
+  try {
+    return await smsGateway.send(sms.phone, sms.text);
+  } catch (err) {
+    await refund(platform.db, uses);
+    if (err instanceof Refusal) throw err;
+    platform.log.error({ err }, 'An SMS was not sent');
+    throw new Refusal('sms_unavailable', 'The SMS could not be sent. Try again.');
+  }
+}

@@ -45,7 +45,7 @@ export function Screen(props: ScreenProps) {
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
         {title !== undefined && (
           <Row style={[styles.header, { marginTop: insets.top }]}>
-            <Text role="heading" variant="display" style={styles.fill}>
+            <Text role="heading" aria-level={1} variant="display" style={styles.fill}>
               {title}
             </Text>
             {action}

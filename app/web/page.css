@@ -1,0 +1,36 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  font-display: block;
+}
+
+html {
+  height: 100%;
+  background: light-dark(#e2e8f0, #020617);
+  color-scheme: light dark;
+}
+
+/* A phone-wide column. Containment keeps sheets and dialogs, which are fixed, inside it. */
+body {
+  max-width: 480px;
+  height: 100%;
+  margin: 0 auto;
+  contain: strict;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  background: light-dark(#f8fafc, #0f172a);
+}
+
+* {
+  scrollbar-width: thin;
+}
+
+/* The box around a text field shows its focus. */
+input:not([type='range'], [type='date'], [type='checkbox'], [role='searchbox']),
+textarea {
+  outline: none;
+}

@@ -1,5 +1,6 @@
 import type { Body, Colour } from '@car-marketplace/contract/catalog/values';
-import type { View } from '../addresses';
+import type { View } from '@car-marketplace/contract/pictures/endpoints';
+
 import { BODYWORK, type Bodywork, heightOf } from './bodies';
 import { frontView } from './front-view';
 import { type Paint, PAINTS } from './paints';

@@ -4,6 +4,7 @@ import { createIdentify } from './auth/accessTokens';
 import { authRoutes } from './auth/routes';
 import { authUpkeep } from './auth/upkeep';
 import { dealershipRoutes } from './dealerships/routes';
+import { pictureRoutes } from './pictures/routes';
 import { Router } from './platform/http/router';
 import { createHttpServer } from './platform/http/server';
 import { serviceRoutes } from './platform/http/serviceRoutes';
@@ -20,6 +21,7 @@ export async function buildApp(platform: Platform): Promise<Router> {
   authRoutes(router, platform);
   authUpkeep(platform);
   dealershipRoutes(router, platform);
+  pictureRoutes(router);
 
   fastify.addHook('onReady', () => platform.sweeps.start());
   fastify.addHook('onClose', () => platform.sweeps.stop());

@@ -3,8 +3,6 @@ import { z } from 'zod';
 /** How long a sign-in at the portal may take, and then how long its proof may wait. */
 export const IDENTITY_SIGN_IN_MINUTES = 10;
 
-export const ADULT_AGE = 18;
-
 /** Why a sign-in at the portal verified nobody. */
 export const IDENTITY_FAILURES = [
   'cancelled',

@@ -48,6 +48,19 @@ CREATE TABLE "demo_state" (
 	"clock_offset_ms" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "identity_sign_ins" (
+	"state" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"subject_id" text NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"proof_hash" text,
+	"outcome" text,
+	"sealed_person" "bytea",
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "identity_sign_ins_proofHash_unique" UNIQUE("proof_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "allowance_uses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"bucket" text NOT NULL,
@@ -73,4 +86,5 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "identity_sign_ins_user_id_index" ON "identity_sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "allowance_uses_bucket_freed_at_index" ON "allowance_uses" USING btree ("bucket","freed_at");

@@ -4,6 +4,9 @@ import { createIdentify } from './auth/accessTokens';
 import { authRoutes } from './auth/routes';
 import { authUpkeep } from './auth/upkeep';
 import { dealershipRoutes } from './dealerships/routes';
+import type { Portal } from './identity/portalClient';
+import { identityRoutes } from './identity/routes';
+import { identityUpkeep } from './identity/signIn';
 import { pictureRoutes } from './pictures/routes';
 import { Router } from './platform/http/router';
 import { createHttpServer } from './platform/http/server';
@@ -11,7 +14,7 @@ import { serviceRoutes } from './platform/http/serviceRoutes';
 import type { Platform } from './platform/platform';
 
 /** Every feature, wired together. The demo and production both run exactly this. */
-export async function buildApp(platform: Platform): Promise<Router> {
+export async function buildApp(platform: Platform, portal: Portal): Promise<Router> {
   reportFieldProblems();
   const fastify = await createHttpServer(platform);
   const identify = createIdentify(platform);
@@ -22,6 +25,8 @@ export async function buildApp(platform: Platform): Promise<Router> {
   authUpkeep(platform);
   dealershipRoutes(router, platform);
   pictureRoutes(router);
+  identityRoutes(router, platform, portal);
+  identityUpkeep(platform);
 
   fastify.addHook('onReady', () => platform.sweeps.start());
   fastify.addHook('onClose', () => platform.sweeps.stop());

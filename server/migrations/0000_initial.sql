@@ -48,6 +48,28 @@ CREATE TABLE "demo_state" (
 	"clock_offset_ms" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "history_checks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"vin" text NOT NULL,
+	"source" text NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	"answers" jsonb NOT NULL,
+	"content_hash" text NOT NULL,
+	"entered_at" timestamp (3) with time zone NOT NULL,
+	"entered_by" uuid,
+	"retracted_at" timestamp (3) with time zone,
+	"retracted_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "history_digests" (
+	"vin" text PRIMARY KEY NOT NULL,
+	"active_risks" text[] NOT NULL,
+	"accidents_clear" boolean NOT NULL,
+	"concerns" text[] NOT NULL,
+	"highest_mileage_km" integer,
+	"legal_fresh_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "identity_sign_ins" (
 	"state" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -84,7 +106,11 @@ CREATE TABLE "installation" (
 --> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "history_checks" ADD CONSTRAINT "history_checks_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "history_checks" ADD CONSTRAINT "history_checks_retracted_by_users_id_fk" FOREIGN KEY ("retracted_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "history_checks_vin_index" ON "history_checks" USING btree ("vin");--> statement-breakpoint
+CREATE UNIQUE INDEX "history_checks_once" ON "history_checks" USING btree ("vin","content_hash") WHERE "history_checks"."retracted_at" is null;--> statement-breakpoint
 CREATE INDEX "identity_sign_ins_user_id_index" ON "identity_sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "allowance_uses_bucket_freed_at_index" ON "allowance_uses" USING btree ("bucket","freed_at");

@@ -8,6 +8,7 @@ import type { Portal } from './identity/portalClient';
 import { identityRoutes } from './identity/routes';
 import { identityUpkeep } from './identity/signIn';
 import { pictureRoutes } from './pictures/routes';
+import { historyRoutes } from './history/routes';
 import { Router } from './platform/http/router';
 import { createHttpServer } from './platform/http/server';
 import { serviceRoutes } from './platform/http/serviceRoutes';
@@ -24,6 +25,7 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   authRoutes(router, platform);
   authUpkeep(platform);
   dealershipRoutes(router, platform);
+  historyRoutes(router, platform);
   pictureRoutes(router);
   identityRoutes(router, platform, portal);
   identityUpkeep(platform);

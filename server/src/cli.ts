@@ -23,6 +23,15 @@ program
     await (await import('./commands/demo')).runDemo(options);
   });
 
+program
+  .command('import-history')
+  .description('send Avtocod JSON reports to the running server')
+  .argument('<paths...>', 'report files, or folders of them')
+  .option('--vin <vin>', 'the VIN, for a report that states none and is not named VIN.json')
+  .action(async (paths: string[], options: { vin?: string }) => {
+    await (await import('./commands/importHistory')).runImportHistory(paths, options);
+  });
+
 try {
   await program.parseAsync();
 } catch (error) {

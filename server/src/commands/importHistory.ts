@@ -29,7 +29,10 @@ async function readReportFile(file: string, givenVin: string | undefined) {
   // `report-2024` has the shape of a frame number, so a file's name counts only as a whole VIN.
   const vin = givenVin ?? stated ?? (named?.length === 17 ? named : null);
   if (!vin) {
-    throw new Refusal('invalid_input', 'The report states no VIN: name the file VIN.json, or give --vin');
+    throw new Refusal(
+      'invalid_input',
+      'The report states no VIN: name the file VIN.json, or give --vin',
+    );
   }
   return { vin, bytes };
 }

@@ -28,6 +28,38 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "cars" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"make" text NOT NULL,
+	"model" text NOT NULL,
+	"trim" text NOT NULL,
+	"year" integer NOT NULL,
+	"mileage_km" integer NOT NULL,
+	"price_rub" integer NOT NULL,
+	"body" text NOT NULL,
+	"fuel" text NOT NULL,
+	"transmission" text NOT NULL,
+	"drive" text,
+	"colour" text,
+	"city" text NOT NULL,
+	"dealership_id" uuid NOT NULL,
+	"photos" text[] NOT NULL,
+	"vin" text,
+	"loan_available" boolean NOT NULL,
+	"status" text NOT NULL,
+	"listed" boolean NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"hold_kind" text,
+	"hold_id" uuid,
+	"sold_at" timestamp (3) with time zone,
+	"sold_price_rub" integer,
+	"feed" text,
+	"import_key" text,
+	CONSTRAINT "cars_vin_unique" UNIQUE("vin"),
+	CONSTRAINT "cars_hold_has_holder" CHECK (("cars"."hold_kind" is null) = ("cars"."hold_id" is null)),
+	CONSTRAINT "cars_hold_fits_status" CHECK ("cars"."hold_kind" is null or "cars"."status" = case "cars"."hold_kind" when 'lot' then 'available' else 'reserved' end)
+);
+--> statement-breakpoint
 CREATE TABLE "dealerships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -104,12 +136,20 @@ CREATE TABLE "installation" (
 	"key_ids" text[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reference_additions" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "reference_additions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"data" jsonb NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cars" ADD CONSTRAINT "cars_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_checks" ADD CONSTRAINT "history_checks_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_checks" ADD CONSTRAINT "history_checks_retracted_by_users_id_fk" FOREIGN KEY ("retracted_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cars_import_key" ON "cars" USING btree ("import_key") WHERE "cars"."import_key" is not null;--> statement-breakpoint
+CREATE INDEX "cars_sales" ON "cars" USING btree ("make","model","year") WHERE "cars"."sold_at" is not null;--> statement-breakpoint
 CREATE INDEX "history_checks_vin_index" ON "history_checks" USING btree ("vin");--> statement-breakpoint
 CREATE UNIQUE INDEX "history_checks_once" ON "history_checks" USING btree ("vin","content_hash") WHERE "history_checks"."retracted_at" is null;--> statement-breakpoint
 CREATE INDEX "identity_sign_ins_user_id_index" ON "identity_sign_ins" USING btree ("user_id");--> statement-breakpoint

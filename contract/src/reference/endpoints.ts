@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { endpoint } from '../endpoint';
 import { listOf, numeric, optionalText, text } from '../values';
-import { city } from './records';
+import { city, referenceData } from './records';
 
 const names = listOf(z.string());
 
@@ -40,5 +40,12 @@ export const referenceEndpoints = {
       limit: numeric(z.int().min(1).max(100)).default(20),
     }),
     reply: listOf(city),
+  }),
+  add: endpoint({
+    method: 'POST',
+    path: '/staff/reference',
+    access: 'operator',
+    summary: 'Add makes, models, trims, spellings and cities to the built-in tables',
+    body: referenceData,
   }),
 };

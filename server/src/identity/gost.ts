@@ -15,6 +15,8 @@ function scheme(namedCurve = CRYPTOPRO_A_CURVE) {
     length: 256,
     mode: 'SIGN',
     namedCurve,
+    // Gives signatures OpenSSL's byte order, which is the portal's. The default is its reverse.
+    procreator: 'CP',
     hash: DIGEST,
   });
 }

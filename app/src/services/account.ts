@@ -23,7 +23,7 @@ export const account = {
   erase: () => call(authEndpoints.deleteAccount).then(() => setSession(null)),
 
   /** The device forgets the session at once, whether or not the server can be told. */
-  async signOut() {
+  signOut: async () => {
     const refreshToken = session.get()?.refreshToken;
     await setSession(null);
     await exchange(authEndpoints.signOut, { body: { refreshToken } }).catch(() => undefined);

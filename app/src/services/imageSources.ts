@@ -1,7 +1,7 @@
 import { photoEndpoints } from '@car-marketplace/contract/photos/endpoints';
 
 import { call } from './call';
-import { serverAddress } from './settings';
+import { serverAddress } from './serverAddress';
 
 export type PhotoSize = 'full' | 'thumb';
 

@@ -7,7 +7,7 @@ import { parseJson } from '../utils/json';
 import { online } from './connectivity';
 import { CallFailure } from './failure';
 import { noteServerTime } from './serverClock';
-import { serverAddress } from './settings';
+import { serverAddress } from './serverAddress';
 
 const TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 120_000;

@@ -1,0 +1,90 @@
+import { type QueryKey, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { toast } from '../context/toasts';
+import { useErrorText } from '../i18n';
+import { CallFailure, isUnanswered } from '../services/failure';
+
+type Form<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError'>;
+
+/** Built by `fieldsOf`. Says whether the form had a field for every problem. */
+type FieldSink = (problems: [name: string, problem: string][]) => boolean;
+
+/** What a screen may tell a domain's write hook. */
+export interface WriteOptions<Reply = unknown, Input = unknown> {
+  onSuccess?: (reply: Reply, input: Input) => void;
+  onError?: (error: Error, input: Input) => void;
+  /** `fieldsOf(form)`: the server's field errors appear beside that form's fields. */
+  fields?: FieldSink;
+  /** The screen shows the failure itself, with `WriteError`, in place of a toast. */
+  inline?: boolean;
+}
+
+export interface Write<Input = void> {
+  /** Never throws, and ignores a second press while the first is under way. */
+  run: (input: Input) => void;
+  isPending: boolean;
+  /** Why the last run failed, unless the form's fields already say so. */
+  error: Error | null;
+  /** Runs again with the last input. */
+  retry: () => void;
+  reset: () => void;
+}
+
+export function fieldsOf<Values extends FieldValues>(form: Form<Values>): FieldSink {
+  return problems => {
+    const known = problems.filter(([name]) => name in form.getValues());
+    known.forEach(([name, message], position) =>
+      form.setError(name as FieldPath<Values>, { message }, { shouldFocus: position === 0 }),
+    );
+    return known.length > 0 && known.length === problems.length;
+  };
+}
+
+function fieldProblems(error: Error): [string, string][] {
+  return error instanceof CallFailure ? Object.entries(error.fields) : [];
+}
+
+/** Every write goes through this. One that fails is shown, and is repeated only by the user. */
+export function useWrite<Reply, Input = void>(
+  send: (input: Input) => Promise<Reply>,
+  options: WriteOptions<Reply, Input> & { refreshes?: readonly QueryKey[] } = {},
+): Write<Input> {
+  const queryClient = useQueryClient();
+  const errorText = useErrorText();
+  const isRunning = useRef(false);
+  const [shownByFields, setShownByFields] = useState<Error>();
+
+  const mutation = useMutation({
+    mutationFn: (input: Input) => send(input),
+    onSuccess: (reply, input) => options.onSuccess?.(reply, input),
+    onError(error, input) {
+      if (options.fields?.(fieldProblems(error))) setShownByFields(error);
+      else if (!options.inline) toast(errorText(error), 'error');
+      options.onError?.(error, input);
+    },
+    onSettled(_reply, error) {
+      isRunning.current = false;
+      // A refusal often means that the screen was out of date.
+      if (isUnanswered(error)) return;
+      options.refreshes?.forEach(queryKey => void queryClient.invalidateQueries({ queryKey }));
+    },
+  });
+
+  function run(input: Input) {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    mutation.mutate(input);
+  }
+
+  return {
+    run,
+    isPending: mutation.isPending,
+    error: mutation.error === shownByFields ? null : mutation.error,
+    retry() {
+      if (mutation.isError) run(mutation.variables);
+    },
+    reset: mutation.reset,
+  };
+}

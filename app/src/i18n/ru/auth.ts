@@ -1,0 +1,19 @@
+import type { auth as english } from '../en/auth';
+import type { Russian } from '../translation';
+
+export const auth: Russian<typeof english> = {
+  "title": "Войти",
+  "heading": "Вход",
+  "phoneTitle": "Ваш номер телефона",
+  "phoneHint": "Пришлём код в СМС. Если вы здесь впервые, создадим аккаунт.",
+  "phone": "Номер телефона",
+  "getCode": "Получить код",
+  "codeTitle": "Введите код",
+  "codeHint": "Мы отправили его на {{phone}}",
+  "code": "Код из СМС",
+  "resendIn": "Новый код можно запросить через {{time}}",
+  "resend": "Отправить новый код",
+  "resent": "Новый код отправлен",
+  "changePhone": "Изменить номер",
+  "sessionEnded": "Сеанс завершён. Войдите снова."
+};

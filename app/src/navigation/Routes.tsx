@@ -1,0 +1,72 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type ParamListBase,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+
+import { useUser } from '../context/session';
+import { toast } from '../context/toasts';
+import { useT } from '../i18n';
+import { expiries } from '../services/session';
+import { useColors, useScheme } from '../theme';
+import { type Entry, mountable } from './entries';
+import { Header } from './Header';
+import { linking } from './linking';
+import { screens, tabs } from './registry';
+import { Tabs } from './Tabs';
+
+const RootStack = createNativeStackNavigator();
+
+const mountedScreens = mountable(screens, { isTab: false });
+const entries: Record<string, Entry> = { ...tabs, ...screens };
+
+function useNavigationTheme() {
+  const { page, surface, text, border, accent } = useColors();
+  const colors = { background: page, card: surface, text, border, primary: accent };
+  return {
+    ...DefaultTheme,
+    dark: useScheme() === 'dark',
+    colors: { ...DefaultTheme.colors, ...colors },
+  };
+}
+
+export function Routes() {
+  const t = useT();
+  const user = useUser();
+  const theme = useNavigationTheme();
+  const navigation = useNavigationContainerRef<ParamListBase>();
+
+  useEffect(
+    () =>
+      expiries.subscribe(() => {
+        toast(t('auth.sessionEnded'), 'warning');
+        // Any other screen turns into Sign-in by itself.
+        const shown = entries[navigation.getCurrentRoute()?.name ?? ''];
+        if (shown?.access === 'guest') navigation.navigate('SignIn');
+      }),
+    [navigation, t],
+  );
+
+  return (
+    <NavigationContainer ref={navigation} theme={theme} linking={linking}>
+      <RootStack.Navigator screenOptions={{ header: props => <Header {...props} /> }}>
+        <RootStack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+        {mountedScreens.map(({ name, access, title, header, component }) => (
+          <RootStack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={
+              access !== 'guest' && !user
+                ? { title: t('auth.heading') }
+                : { title: t(title), headerShown: header }
+            }
+          />
+        ))}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}

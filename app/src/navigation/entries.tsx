@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ParseKeys } from 'i18next';
+import { type ComponentType, lazy, type ReactNode, Suspense } from 'react';
+
+import { SignInForm } from '../components/auth/SignInForm';
+import { CrashGuard } from '../components/shell/CrashGuard';
+import { EmptyState, Screen } from '../components/ui';
+import { useUser } from '../context/session';
+import { useT } from '../i18n';
+
+export interface Entry<Props = never> {
+  /** The link to it, with parameters written `:name`. Any others go into the query string. */
+  path: string;
+  /** A guest meets Sign-in in its place, and the screen itself once signed in. */
+  access: 'guest' | 'user' | 'staff';
+  title: ParseKeys;
+  /** False for a screen that draws its own way back. A tab never has a header. */
+  header?: false;
+  load: () => Promise<ComponentType<Props>>;
+}
+
+interface GateProps {
+  entry: Entry;
+  isTab: boolean;
+  children: ReactNode;
+}
+
+function Gate({ entry: { access, title }, isTab, children }: GateProps) {
+  const t = useT();
+  const user = useUser();
+  const isFocused = useIsFocused();
+  if (access === 'guest') return children;
+  if (!user) return isFocused && <SignInForm title={isTab ? t(title) : undefined} />;
+  if (access === 'user' || user.role === 'staff') return children;
+  return (
+    <Screen>
+      <EmptyState icon="lock-outline" title={t('shell.staffOnly')} text={t('shell.staffOnlyHint')} />
+    </Screen>
+  );
+}
+
+/** Each entry with a component that loads its code at first sight and guards the way in. */
+export function mountable(entries: Record<string, Entry>, { isTab }: { isTab: boolean }) {
+  return Object.entries(entries).map(([name, entry]) => {
+    // The registry's type has already matched each screen to the props of its route.
+    const Content = lazy(async () => ({ default: (await entry.load()) as ComponentType }));
+    function Guarded(props: object) {
+      return (
+        <CrashGuard>
+          <Gate entry={entry} isTab={isTab}>
+            <Suspense>
+              <Content {...props} />
+            </Suspense>
+          </Gate>
+        </CrashGuard>
+      );
+    }
+    return { ...entry, name, component: Guarded };
+  });
+}

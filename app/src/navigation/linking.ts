@@ -1,0 +1,19 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { Platform } from 'react-native';
+
+import type { Entry } from './entries';
+import { screens, tabs } from './registry';
+
+function pathsOf(entries: Record<string, Entry>) {
+  return Object.fromEntries(Object.entries(entries).map(([name, { path }]) => [name, path]));
+}
+
+export const linking: LinkingOptions<ParamListBase> = {
+  prefixes: ['carmarketplace://'],
+  config: {
+    path: Platform.OS === 'web' ? 'app' : undefined,
+    // A screen that a link opens still has the tabs to go back to.
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(screens) },
+  },
+};

@@ -1,0 +1,32 @@
+import type { Entry } from './entries';
+import type { ScreenProps, ScreenRoutes, TabProps, TabRoutes } from './types';
+
+export const tabs: { [Name in keyof TabRoutes]?: Entry<TabProps<Name>> } = {
+  Profile: {
+    path: 'profile',
+    access: 'guest',
+    title: 'shell.tabs.Profile',
+    load: async () => (await import('../screens/profile/ProfileScreen')).ProfileScreen,
+  },
+};
+
+export const screens: { [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> } = {
+  SignIn: {
+    path: 'sign-in',
+    access: 'guest',
+    title: 'auth.heading',
+    load: async () => (await import('../screens/auth/SignInScreen')).SignInScreen,
+  },
+  EditProfile: {
+    path: 'profile/edit',
+    access: 'user',
+    title: 'profile.details',
+    load: async () => (await import('../screens/profile/EditProfileScreen')).EditProfileScreen,
+  },
+  Staff: {
+    path: 'staff',
+    access: 'staff',
+    title: 'profile.staffMode',
+    load: async () => (await import('../screens/staff/StaffScreen')).StaffScreen,
+  },
+};

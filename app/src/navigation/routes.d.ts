@@ -1,0 +1,10 @@
+import type { RootRoutes } from './types';
+
+// Types `useNavigation()` everywhere.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {
+      Tabs: RootRoutes['Tabs'];
+    }
+  }
+}

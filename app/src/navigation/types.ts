@@ -1,0 +1,22 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = Record<'Catalog' | 'Sell' | 'Service' | 'Chat' | 'Profile', undefined>;
+
+/** Parameters stand in links, so they are strings, and never personal data. */
+export type ScreenRoutes = {
+  SignIn: undefined;
+  EditProfile: undefined;
+  Staff: undefined;
+};
+
+export type RootRoutes = ScreenRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  ScreenProps<'Tabs'>
+>;
+

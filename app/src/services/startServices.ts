@@ -1,0 +1,29 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { languagePreference } from '../i18n';
+import { schemePreference } from '../theme';
+import { account } from './account';
+import { watchConnectivity } from './connectivity';
+import { files } from './device/files';
+import { maintainOfflineCache, restoreOfflineCache } from './offlineCache';
+import { currentUserId, onUserChange, restoreSession } from './session';
+import { socket } from './socket';
+
+/** Reads all that the first screen needs from the device, and returns a way to stop. */
+export async function startServices(queryClient: QueryClient): Promise<() => void> {
+  const stopWatching = watchConnectivity();
+  await Promise.all([restoreSession(), languagePreference.restored, schemePreference.restored]);
+  await restoreOfflineCache(queryClient);
+
+  // Until the server answers, the user is as the keychain remembers them.
+  if (currentUserId()) account.reload().catch(() => undefined);
+
+  const stops = [
+    stopWatching,
+    maintainOfflineCache(queryClient),
+    socket.keepOpen(),
+    onUserChange(() => files.discardOpened()),
+    () => queryClient.clear(),
+  ];
+  return () => stops.forEach(stop => stop());
+}

@@ -49,7 +49,7 @@ function fieldProblems(error: Error): [string, string][] {
 /** Every write goes through this. One that fails is shown, and is repeated only by the user. */
 export function useWrite<Reply, Input = void>(
   send: (input: Input) => Promise<Reply>,
-  options: WriteOptions<Reply, Input> & { refreshes?: readonly QueryKey[] } = {},
+  options: WriteOptions<NoInfer<Reply>, NoInfer<Input>> & { refreshes?: readonly QueryKey[] } = {},
 ): Write<Input> {
   const queryClient = useQueryClient();
   const errorText = useErrorText();

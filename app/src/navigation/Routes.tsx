@@ -1,7 +1,6 @@
 import {
   DefaultTheme,
   NavigationContainer,
-  type ParamListBase,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -37,12 +36,12 @@ export function Routes() {
   const t = useT();
   const user = useUser();
   const theme = useNavigationTheme();
-  const navigation = useNavigationContainerRef<ParamListBase>();
+  const navigation = useNavigationContainerRef();
 
   useEffect(
     () =>
       expiries.subscribe(() => {
-        toast(t('auth.sessionEnded'), 'warning');
+        toast(t('auth.errors.session_ended'), 'warning');
         // Any other screen turns into Sign-in by itself.
         const shown = entries[navigation.getCurrentRoute()?.name ?? ''];
         if (shown?.access === 'guest') navigation.navigate('SignIn');

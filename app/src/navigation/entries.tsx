@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
-import { type ComponentType, lazy, type ReactNode, Suspense } from 'react';
+import { type FunctionComponent, lazy, type ReactNode, Suspense } from 'react';
 
 import { SignInForm } from '../components/auth/SignInForm';
 import { CrashGuard } from '../components/shell/CrashGuard';
@@ -16,7 +16,7 @@ export interface Entry<Props = never> {
   title: ParseKeys;
   /** False for a screen that draws its own way back. A tab never has a header. */
   header?: false;
-  load: () => Promise<ComponentType<Props>>;
+  load: () => Promise<FunctionComponent<Props>>;
 }
 
 interface GateProps {
@@ -34,7 +34,11 @@ function Gate({ entry: { access, title }, isTab, children }: GateProps) {
   if (access === 'user' || user.role === 'staff') return children;
   return (
     <Screen>
-      <EmptyState icon="lock-outline" title={t('shell.staffOnly')} text={t('shell.staffOnlyHint')} />
+      <EmptyState
+        icon="lock-outline"
+        title={t('shell.staffOnly')}
+        text={t('shell.staffOnlyHint')}
+      />
     </Screen>
   );
 }
@@ -43,7 +47,9 @@ function Gate({ entry: { access, title }, isTab, children }: GateProps) {
 export function mountable(entries: Record<string, Entry>, { isTab }: { isTab: boolean }) {
   return Object.entries(entries).map(([name, entry]) => {
     // The registry's type has already matched each screen to the props of its route.
-    const Content = lazy(async () => ({ default: (await entry.load()) as ComponentType }));
+    const Content = lazy(async () => ({
+      default: (await entry.load()) as FunctionComponent<object>,
+    }));
     function Guarded(props: object) {
       return (
         <CrashGuard>

@@ -1,14 +1,15 @@
-import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
 import type { Entry } from './entries';
 import { screens, tabs } from './registry';
+import type { RootRoutes } from './types';
 
 function pathsOf(entries: Record<string, Entry>) {
   return Object.fromEntries(Object.entries(entries).map(([name, { path }]) => [name, path]));
 }
 
-export const linking: LinkingOptions<ParamListBase> = {
+export const linking: LinkingOptions<RootRoutes> = {
   prefixes: ['carmarketplace://'],
   config: {
     path: Platform.OS === 'web' ? 'app' : undefined,

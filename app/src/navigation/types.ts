@@ -19,4 +19,3 @@ export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, Name>,
   ScreenProps<'Tabs'>
 >;
-

@@ -1,9 +1,4 @@
-import type {
-  Endpoint,
-  FileContent,
-  ReplyOf,
-  RequestOf,
-} from '@car-marketplace/contract/endpoint';
+import type { Endpoint, FileContent, ReplyOf, RequestOf } from '@car-marketplace/contract/endpoint';
 import { IDEMPOTENCY_HEADER } from '@car-marketplace/contract/headers';
 
 import { files } from './device/files';
@@ -23,7 +18,8 @@ type Download = Endpoint & { download: FileContent };
 
 /** An upload names its file by the local address that a picker gave. */
 type CallRequest<E extends Endpoint> = RequestOf<E> &
-  (E extends { upload: object } ? { fileUri: string } : unknown) & { signal?: AbortSignal };
+  (E extends { upload: object } ? { fileUri: string } : unknown) &
+  Pick<Outgoing, 'signal' | 'onProgress'>;
 
 type CallArguments<E extends Endpoint> =
   object extends CallRequest<E> ? [request?: CallRequest<E>] : [request: CallRequest<E>];

@@ -18,6 +18,8 @@ export interface Outgoing {
   body?: unknown;
   headers?: Record<string, string | undefined>;
   signal?: AbortSignal;
+  /** Told how much of the body has been sent, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
 }
 
 const http = axios.create({
@@ -54,7 +56,7 @@ function jsonOf({ status, data, headers }: AxiosResponse<unknown>): unknown {
 /** One exchange with the server. It knows nothing of sessions, and never repeats itself. */
 export async function exchange(endpoint: Endpoint, outgoing: Outgoing): Promise<unknown> {
   if (!online.get()) throw new CallFailure('offline');
-  const { params, query, body, headers, signal } = outgoing;
+  const { params, query, body, headers, signal, onProgress } = outgoing;
   const response = await http
     .request<ArrayBuffer>({
       method: endpoint.method,
@@ -70,6 +72,7 @@ export async function exchange(endpoint: Endpoint, outgoing: Outgoing): Promise<
       responseType: endpoint.download ? 'arraybuffer' : 'json',
       timeout: endpoint.upload ? FILE_TIMEOUT_MS : TIMEOUT_MS,
       signal,
+      onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
     })
     .catch((error: unknown) => {
       throw connectionFailure(error);

@@ -37,7 +37,11 @@ function launch(flags: string[], env: Record<string, string>) {
 /** Plain HTTP calls that return the reply's body, and throw when the server refuses. */
 function callsThrough(send) {
   const method = (name: string) => async (url: string, data?: unknown) => {
-    const reply = await send({ method: name, url, data: name === 'GET' ? undefined : (data ?? {}) });
+    const reply = await send({
+      method: name,
+      url,
+      data: name === 'GET' ? undefined : (data ?? {}),
+    });
     if (reply.status < 300) return reply.data;
     throw new Error(`${name} ${url}: ${reply.status} ${JSON.stringify(reply.data)}`);
   };

@@ -44,7 +44,11 @@ export function SignInForm({ title }: { title?: string }) {
         )}
       </Card>
       {awaited && (
-        <Button variant="plain" label={t('auth.changePhone')} onPress={() => setEditingPhone(true)} />
+        <Button
+          variant="plain"
+          label={t('auth.changePhone')}
+          onPress={() => setEditingPhone(true)}
+        />
       )}
     </Screen>
   );

@@ -33,7 +33,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   }
 
   return (
-    <Screen footer={<Button large label={t('common.save')} busy={save.isPending} onPress={submit} />}>
+    <Screen
+      footer={<Button large label={t('common.save')} busy={save.isPending} onPress={submit} />}
+    >
       <Card>
         <Stack gap="lg">
           <FormText

@@ -3,7 +3,17 @@ import { displayPhone } from '@car-marketplace/contract/phone';
 import { Preferences } from '../../components/profile/Preferences';
 import { SignOutButton } from '../../components/profile/SignOutButton';
 import { LinkRows } from '../../components/shell/LinkRows';
-import { Button, Card, IconDisc, ListRow, Row, RowGroup, Screen, Stack, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  IconDisc,
+  ListRow,
+  Row,
+  RowGroup,
+  Screen,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { useUser } from '../../context/session';
 import { useT } from '../../i18n';
 import type { TabProps } from '../../navigation/types';

@@ -1,6 +1,10 @@
 import type { ScreenLink } from '../../components/shell/LinkRows';
 
-export const staffModeLink: ScreenLink = { screen: 'Staff', icon: 'badge-account-outline', title: 'profile.staffMode' };
+export const staffModeLink: ScreenLink = {
+  screen: 'Staff',
+  icon: 'badge-account-outline',
+  title: 'profile.staffMode',
+};
 
 /** The user's own records. Guests do not see these. */
 export const recordLinks: ScreenLink[] = [];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { errorReply } from './errors';
+import { push } from './notifications/records';
 
 export const SOCKET_PATH = '/ws';
 export const MAX_FRAME_BYTES = 32 * 1024;
@@ -21,6 +22,7 @@ export const serverEvents = {
   ready: z.object({}),
   /** A frame was refused. `clientId` is that frame's, if it had one. */
   error: errorReply.extend({ clientId: z.string().optional() }),
+  'push.new': z.object({ push }),
 };
 
 export type ClientEventType = keyof typeof clientEvents;

@@ -9,10 +9,15 @@ import { identityRoutes } from './identity/routes';
 import { identityUpkeep } from './identity/signIn';
 import { pictureRoutes } from './pictures/routes';
 import { historyRoutes } from './history/routes';
+import { keepInboxes } from './notifications/inbox';
+import { notificationRoutes } from './notifications/routes';
+import { erasePhotosWithAccounts } from './photos/library';
+import { photoRoutes } from './photos/routes';
 import { Router } from './platform/http/router';
 import { createHttpServer } from './platform/http/server';
 import { serviceRoutes } from './platform/http/serviceRoutes';
 import type { Platform } from './platform/platform';
+import { socketRoute } from './realtime/routes';
 
 /** Every feature, wired together. The demo and production both run exactly this. */
 export async function buildApp(platform: Platform, portal: Portal): Promise<Router> {
@@ -21,10 +26,15 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   const identify = createIdentify(platform);
   const router = new Router(fastify, platform, identify);
   await serviceRoutes(router, platform);
+  const hub = await socketRoute(fastify, platform, identify);
 
   authRoutes(router, platform);
   authUpkeep(platform);
   dealershipRoutes(router, platform);
+  photoRoutes(router, platform);
+  erasePhotosWithAccounts(platform);
+  notificationRoutes(router, platform);
+  keepInboxes(platform, hub);
   historyRoutes(router, platform);
   pictureRoutes(router);
   identityRoutes(router, platform, portal);

@@ -115,6 +115,25 @@ CREATE TABLE "identity_sign_ins" (
 	CONSTRAINT "identity_sign_ins_proofHash_unique" UNIQUE("proof_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "lender_programmes" (
+	"slug" text PRIMARY KEY NOT NULL,
+	"bank" text NOT NULL,
+	"bank_details" text,
+	"rate_pct" numeric(6, 3) NOT NULL,
+	"required_cost_pct" numeric(6, 3) NOT NULL,
+	"min_down_payment_pct" numeric(6, 3),
+	"min_term_months" integer,
+	"max_term_months" integer,
+	"min_amount_rub" integer,
+	"max_amount_rub" integer,
+	"max_car_age_years" integer,
+	"min_age" integer,
+	"max_age" integer,
+	"employments" text[],
+	"max_debt_burden_pct" numeric(6, 3),
+	"active" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "muted_topics" (
 	"user_id" uuid NOT NULL,
 	"topic" text NOT NULL,

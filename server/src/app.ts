@@ -9,6 +9,8 @@ import { identityRoutes } from './identity/routes';
 import { identityUpkeep } from './identity/signIn';
 import { pictureRoutes } from './pictures/routes';
 import { historyRoutes } from './history/routes';
+import { cacheActiveProgrammes } from './lenders/programmes';
+import { lenderRoutes } from './lenders/routes';
 import { keepInboxes } from './notifications/inbox';
 import { notificationRoutes } from './notifications/routes';
 import { erasePhotosWithAccounts } from './photos/library';
@@ -39,6 +41,8 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   pictureRoutes(router);
   identityRoutes(router, platform, portal);
   identityUpkeep(platform);
+  const activeProgrammes = cacheActiveProgrammes(platform);
+  lenderRoutes(router, platform, activeProgrammes);
 
   fastify.addHook('onReady', () => platform.sweeps.start());
   fastify.addHook('onClose', () => platform.sweeps.stop());

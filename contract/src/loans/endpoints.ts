@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { endpoint } from '../endpoint';
+import { historyChange } from '../history/records';
 import { byId, id, listOf, numeric, pageOf, pageQuery, rub } from '../values';
 import { applicationForm, cancellationForm, signatureForm, termMonths } from './forms';
 import {
@@ -111,6 +112,13 @@ export const loanEndpoints = {
     path: '/loans/:id/contract/terms',
     summary: "The contract's individual terms, in Russian and English",
     reply: listOf(contractTerm),
+  }),
+  historyChanges: endpoint({
+    ...ownLoan,
+    method: 'GET',
+    path: '/loans/:id/history-changes',
+    summary: "How the car's history now differs from the contract's annex",
+    reply: listOf(historyChange),
   }),
   resendCode: endpoint({
     ...loanStep,

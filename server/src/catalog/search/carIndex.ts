@@ -54,7 +54,7 @@ export class CarIndex {
     monthly: new Ordering(this.ids, ({ fromMonthlyRub }) => fromMonthlyRub ?? Infinity),
   };
 
-  constructor(private readonly directory: Directory) {}
+  constructor(readonly directory: Directory) {}
 
   all(): readonly Listing[] {
     return this.listings;

@@ -3,6 +3,8 @@ import { reportFieldProblems } from '@car-marketplace/contract/validation';
 import { createIdentify } from './auth/accessTokens';
 import { authRoutes } from './auth/routes';
 import { authUpkeep } from './auth/upkeep';
+import { Catalog } from './catalog/catalog';
+import { catalogRoutes } from './catalog/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import type { Portal } from './identity/portalClient';
 import { identityRoutes } from './identity/routes';
@@ -20,6 +22,8 @@ import { createHttpServer } from './platform/http/server';
 import { serviceRoutes } from './platform/http/serviceRoutes';
 import type { Platform } from './platform/platform';
 import { socketRoute } from './realtime/routes';
+import { openReference } from './reference/reference';
+import { referenceRoutes } from './reference/routes';
 
 /** Every feature, wired together. The demo and production both run exactly this. */
 export async function buildApp(platform: Platform, portal: Portal): Promise<Router> {
@@ -29,10 +33,14 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   const router = new Router(fastify, platform, identify);
   await serviceRoutes(router, platform);
   const hub = await socketRoute(fastify, platform, identify);
+  const reference = await openReference(platform);
+  const catalog = await Catalog.open(platform);
 
   authRoutes(router, platform);
   authUpkeep(platform);
   dealershipRoutes(router, platform);
+  referenceRoutes(router, platform, reference);
+  catalogRoutes(router, platform, catalog);
   photoRoutes(router, platform);
   erasePhotosWithAccounts(platform);
   notificationRoutes(router, platform);

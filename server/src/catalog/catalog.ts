@@ -1,0 +1,111 @@
+import type {
+  Car,
+  CarFacets,
+  CarFilters,
+  StaffCar,
+  StaffCarFilters,
+} from '@car-marketplace/contract/catalog/records';
+import type { CarSort } from '@car-marketplace/contract/catalog/values';
+import { LRUCache } from 'lru-cache';
+
+import type { Platform } from '../platform/platform';
+import { invalidField } from '../platform/refusal';
+import { cardOf, staffCardOf, type Listing } from './listing';
+import { ReadModel } from './readModel';
+import { cursorAt, positionIn } from './search/cursor';
+import { Speller } from './speller';
+
+const SERIALISED_CARDS = 40_000;
+
+const PAGE_START = Buffer.from('{"items":[');
+const COMMA = Buffer.from(',');
+
+export interface Paging {
+  sort: CarSort;
+  limit: number;
+  cursor?: string;
+}
+
+/** The cars as this node holds them in memory. For showing only: decisions read the locked row. */
+export class Catalog {
+  private readonly cards = new LRUCache<Listing, Buffer>({
+    max: SERIALISED_CARDS,
+    memoMethod: listing => Buffer.from(JSON.stringify(cardOf(listing, this.photoHosts))),
+  });
+
+  private constructor(
+    private readonly model: ReadModel,
+    private readonly photoHosts: readonly string[],
+  ) {}
+
+  static async open(platform: Platform): Promise<Catalog> {
+    return new Catalog(await ReadModel.open(platform), platform.config.photoHosts);
+  }
+
+  /** A car that anyone may see. */
+  listed(carId: string): Listing | undefined {
+    const listing = this.model.current().byId(carId);
+    return listing?.car.listed ? listing : undefined;
+  }
+
+  /** Listed or not, for a record that refers to the car. */
+  card(carId: string): Car | undefined {
+    const listing = this.model.current().byId(carId);
+    return listing && cardOf(listing, this.photoHosts);
+  }
+
+  staffCard(carId: string): StaffCar | undefined {
+    const listing = this.model.current().byId(carId);
+    return listing && staffCardOf(listing, this.photoHosts);
+  }
+
+  cardJson(listing: Listing): Buffer {
+    return this.cards.memo(listing);
+  }
+
+  pageJson(query: CarFilters & Paging): Buffer {
+    const { items, total, nextCursor } = this.page({ ...query, listed: true });
+    const parts: Buffer[] = [PAGE_START];
+    for (const listing of items) {
+      if (parts.length > 1) parts.push(COMMA);
+      parts.push(this.cardJson(listing));
+    }
+    parts.push(Buffer.from(`],"total":${total},"nextCursor":${JSON.stringify(nextCursor)}}`));
+    return Buffer.concat(parts);
+  }
+
+  staffPage(query: StaffCarFilters & Paging) {
+    const page = this.page(query);
+    return { ...page, items: page.items.map(listing => staffCardOf(listing, this.photoHosts)) };
+  }
+
+  facets(): CarFacets {
+    return this.model.current().facets.inStock();
+  }
+
+  speller(): Speller {
+    return new Speller(this.model.current().directory, this.facets());
+  }
+
+  /**
+   * For saved searches: which of some cars are on sale and pass a set of filters, newest first.
+   * Prepared once for the cars, each search then takes microseconds.
+   */
+  matcher(carIds: Iterable<string>) {
+    const index = this.model.current();
+    const among = index.subset(carIds);
+    return (filters: CarFilters, limit = 1): { total: number; carIds: string[] } => {
+      const onSale = { ...filters, listed: true, status: 'available' } as const;
+      const { items, total } = index.page(onSale, { sort: 'newest', limit }, among);
+      return { total, carIds: items.map(({ car }) => car.id) };
+    };
+  }
+
+  private page(query: StaffCarFilters & Paging) {
+    const { sort, limit, cursor } = query;
+    const after = cursor ? positionIn(cursor, sort) : undefined;
+    if (after === null) throw invalidField('cursor', 'invalid', 'Not a cursor of this sort order');
+    const { items, total, next } = this.model.current().page(query, { sort, limit, after });
+    return { items, total, nextCursor: next && cursorAt(sort, next) };
+  }
+}

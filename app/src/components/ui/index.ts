@@ -12,6 +12,7 @@ export * from './formFields';
 export { Icon, IconDisc, type IconName } from './Icon';
 export { LabelValue, ListRow } from './ListRow';
 export { ErrorNotice, Notice } from './Notice';
+export { PagedList } from './PagedList';
 export { Photo } from './Photo';
 export { Screen, usePullToRefresh } from './Screen';
 export { SearchField } from './SearchField';

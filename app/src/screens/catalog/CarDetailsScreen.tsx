@@ -1,0 +1,87 @@
+import type { Car } from '@car-marketplace/contract/catalog/records';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CarActionBar } from '../../components/catalog/CarActionBar';
+import { CarGallery, GALLERY_HEIGHT } from '../../components/catalog/CarGallery';
+import { CarHeadline } from '../../components/catalog/CarHeadline';
+import { CarSpecs } from '../../components/catalog/CarSpecs';
+import { DealershipSection } from '../../components/catalog/DealershipSection';
+import { CardsSkeleton, EmptyState, IconButton, Loaded, Screen, Skeleton, Stack } from '../../components/ui';
+import { useCar } from '../../hooks/catalog';
+import { useT } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { failedWith } from '../../services/failure';
+import { space, themed } from '../../theme';
+
+export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'>) {
+  const t = useT();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const car = useCar(route.params.carId);
+  const gone = failedWith(car.error, 'not_found', 'invalid_input');
+  const toCatalog = () => navigation.popTo('Tabs', { screen: 'Catalog' });
+
+  return (
+    <View style={[styles.page, { paddingTop: top }]}>
+      <IconButton
+        icon="arrow-left"
+        variant="overlay"
+        label={t('common.back')}
+        onPress={() => (navigation.canGoBack() ? navigation.goBack() : toCatalog())}
+        style={[styles.back, { marginTop: top }]}
+      />
+      <Screen
+        padded={false}
+        onRefresh={car.refetch}
+        footer={car.data && !gone && <CarActionBar car={car.data} />}
+      >
+        {gone ? (
+          <EmptyState
+            icon="car-off"
+            title={t('catalog.gone')}
+            text={t('catalog.goneHint')}
+            action={{ label: t('catalog.toCatalog'), onPress: toCatalog }}
+          />
+        ) : (
+          <Loaded query={car} skeleton={<DetailsSkeleton />}>
+            {loaded => <Details key={loaded.id} car={loaded} />}
+          </Loaded>
+        )}
+      </Screen>
+    </View>
+  );
+}
+
+function Details({ car }: { car: Car }) {
+  const styles = useStyles();
+  return (
+    <>
+      <CarGallery car={car} />
+      <Stack gap="xxl" style={styles.sections}>
+        <CarHeadline car={car} />
+        <CarSpecs car={car} />
+        <DealershipSection dealershipId={car.dealershipId} />
+      </Stack>
+    </>
+  );
+}
+
+function DetailsSkeleton() {
+  const styles = useStyles();
+  return (
+    <>
+      <Skeleton height={GALLERY_HEIGHT} style={styles.blankGallery} />
+      <Stack style={styles.sections}>
+        <CardsSkeleton />
+      </Stack>
+    </>
+  );
+}
+
+const useStyles = themed(colors => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  back: { position: 'absolute', top: space.md, left: space.md, zIndex: 1 },
+  sections: { padding: space.gutter },
+  blankGallery: { borderRadius: 0 },
+}));

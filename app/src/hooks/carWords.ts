@@ -18,7 +18,10 @@ export function useCarOptions() {
   return {
     body: BODIES.map(value => ({ value, label: t(`catalog.body.${value}`) })),
     fuel: FUELS.map(value => ({ value, label: t(`catalog.fuel.${value}`) })),
-    transmission: TRANSMISSIONS.map(value => ({ value, label: t(`catalog.transmission.${value}`) })),
+    transmission: TRANSMISSIONS.map(value => ({
+      value,
+      label: t(`catalog.transmission.${value}`),
+    })),
     drive: DRIVES.map(value => ({ value, label: t(`catalog.drive.${value}`) })),
     colour: COLOURS.map(value => ({ value, label: t(`catalog.colour.${value}`) })),
     status: CAR_STATUSES.map(value => ({ value, label: t(`catalog.status.${value}`) })),

@@ -6,7 +6,6 @@ import { radius, size, space, themed } from '../../theme';
 import { Icon, Row, SearchField, Text, Touchable } from '../ui';
 import { FilterSheet, type FiltersProps } from './FilterSheet';
 
-
 export function CatalogSearchBar({ filters, onChange }: FiltersProps) {
   const t = useT();
   const styles = useStyles();
@@ -17,7 +16,12 @@ export function CatalogSearchBar({ filters, onChange }: FiltersProps) {
 
   return (
     <Row style={styles.bar}>
-      <SearchField label={t('catalog.search')} value={text} onChange={setText} style={styles.field} />
+      <SearchField
+        label={t('catalog.search')}
+        value={text}
+        onChange={setText}
+        style={styles.field}
+      />
       <Touchable
         feedback="shrink"
         aria-label={active ? t('catalog.filters.open', { active }) : t('catalog.filters.title')}

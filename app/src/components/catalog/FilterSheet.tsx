@@ -104,7 +104,12 @@ function NameFilters({ filters, onChange }: FiltersProps) {
         <Stack grow>
           <Select
             label={t('catalog.field.make')}
-            options={withAny(named(makes.map(make => make.name), filters.make))}
+            options={withAny(
+              named(
+                makes.map(make => make.name),
+                filters.make,
+              ),
+            )}
             value={filters.make}
             onChange={make => onChange({ ...filters, make, model: undefined })}
           />

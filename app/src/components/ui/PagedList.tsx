@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ComponentProps, ReactElement, ReactNode, Ref } from 'react';
+import type { ComponentProps, ReactElement, ReactNode, RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useT } from '../../i18n';
@@ -25,7 +25,7 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem'> 
   header?: ReactElement;
   empty: ReactNode;
   skeleton?: ReactNode;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** A recycling list that loads the next page as its end nears. Items bring their own spacing. */

@@ -1,13 +1,16 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AccessibilityInfo, Animated, Platform, Pressable } from 'react-native';
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { currentToast, type PendingToast } from '../../context/toasts';
+import { useT } from '../../i18n';
 import { radius, shadows, space, themed, tones } from '../../theme';
+import { Button, IconButton } from './Button';
 import { Icon, TONE_ICONS } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_MS = 4000;
+const SHOWN_WITH_ACTION_MS = 8000;
 
 const dismiss = () => currentToast.set(null);
 
@@ -17,6 +20,8 @@ export function ToastHost() {
 }
 
 function SlidingToast({ toast }: { toast: PendingToast }) {
+  const t = useT();
+  const { action } = toast;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(-120));
@@ -28,7 +33,7 @@ function SlidingToast({ toast }: { toast: PendingToast }) {
       useNativeDriver: Platform.OS !== 'web',
     });
     slide.start();
-    const timer = setTimeout(dismiss, SHOWN_MS);
+    const timer = setTimeout(dismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => {
       slide.stop();
       clearTimeout(timer);
@@ -37,12 +42,24 @@ function SlidingToast({ toast }: { toast: PendingToast }) {
 
   return (
     <Animated.View style={[styles.place, { top, transform: [{ translateY }] }]}>
-      <Pressable role="alert" onPress={dismiss} style={styles.toast}>
+      <View role="alert" style={styles.toast}>
         <Icon name={TONE_ICONS[toast.tone]} color={tones[toast.tone].ink} />
         <Text variant="label" style={styles.text}>
           {toast.text}
         </Text>
-      </Pressable>
+        {action ? (
+          <Button
+            variant="secondary"
+            label={action.label}
+            onPress={() => {
+              dismiss();
+              action.onPress();
+            }}
+          />
+        ) : (
+          <IconButton icon="close" label={t('common.dismiss')} onPress={dismiss} />
+        )}
+      </View>
     </Animated.View>
   );
 }
@@ -53,7 +70,8 @@ const useStyles = themed(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    padding: space.lg,
+    padding: space.sm,
+    paddingLeft: space.lg,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.card,

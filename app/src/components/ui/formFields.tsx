@@ -1,10 +1,4 @@
-import {
-  type Control,
-  type FieldPath,
-  type FieldValues,
-  useController,
-  type UseFormSetError,
-} from 'react-hook-form';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
 import { useFieldErrorText } from '../../i18n';
 import { AmountField, type AmountFieldProps } from './AmountField';
@@ -99,15 +93,4 @@ export function FormSwitch<V extends FieldValues>({
 }: Bound<V, ToggleProps>) {
   const { state } = useBinding({ control, name });
   return <SwitchRow {...rest} {...state} value={Boolean(state.value)} />;
-}
-
-/** Puts the server's `error.fields` beside the fields that they name. */
-export function showFieldErrors<V extends FieldValues>(
-  setError: UseFormSetError<V>,
-  error: unknown,
-) {
-  const { fields } = Object(error) as { fields?: Record<string, string> };
-  for (const [name, message] of Object.entries(fields ?? {})) {
-    setError(name as FieldPath<V>, { message }, { shouldFocus: true });
-  }
 }

@@ -4,6 +4,7 @@ export const common = {
   close: 'Close',
   continue: 'Continue',
   delete: 'Delete',
+  dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
   retry: 'Retry',

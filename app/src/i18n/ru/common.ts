@@ -7,6 +7,7 @@ export const common: Russian<typeof english> = {
   close: 'Закрыть',
   continue: 'Продолжить',
   delete: 'Удалить',
+  dismiss: 'Скрыть',
   done: 'Готово',
   edit: 'Изменить',
   retry: 'Повторить',

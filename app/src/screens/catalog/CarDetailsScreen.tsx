@@ -7,7 +7,15 @@ import { CarGallery, GALLERY_HEIGHT } from '../../components/catalog/CarGallery'
 import { CarHeadline } from '../../components/catalog/CarHeadline';
 import { CarSpecs } from '../../components/catalog/CarSpecs';
 import { DealershipSection } from '../../components/catalog/DealershipSection';
-import { CardsSkeleton, EmptyState, IconButton, Loaded, Screen, Skeleton, Stack } from '../../components/ui';
+import {
+  CardsSkeleton,
+  EmptyState,
+  IconButton,
+  Loaded,
+  Screen,
+  Skeleton,
+  Stack,
+} from '../../components/ui';
 import { useCar } from '../../hooks/catalog';
 import { useT } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';

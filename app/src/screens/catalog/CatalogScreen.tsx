@@ -26,7 +26,10 @@ export function CatalogScreen({ navigation, route }: TabProps<'Catalog'>) {
 
   return (
     <Screen title={t('catalog.title')} scroll={false} padded={false}>
-      <CatalogSearchBar filters={search.filters} onChange={filters => show({ ...search, filters })} />
+      <CatalogSearchBar
+        filters={search.filters}
+        onChange={filters => show({ ...search, filters })}
+      />
       <PagedList
         ref={list}
         query={results}

@@ -2,6 +2,12 @@ import type { Entry } from './entries';
 import type { ScreenProps, ScreenRoutes, TabProps, TabRoutes } from './types';
 
 export const tabs: { [Name in keyof TabRoutes]?: Entry<TabProps<Name>> } = {
+  Catalog: {
+    path: 'catalog',
+    access: 'guest',
+    title: 'shell.tabs.Catalog',
+    load: async () => (await import('../screens/catalog/CatalogScreen')).CatalogScreen,
+  },
   Profile: {
     path: 'profile',
     access: 'guest',
@@ -16,6 +22,13 @@ export const screens: { [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> }
     access: 'guest',
     title: 'auth.heading',
     load: async () => (await import('../screens/auth/SignInScreen')).SignInScreen,
+  },
+  CarDetails: {
+    path: 'cars/:carId',
+    access: 'guest',
+    title: 'catalog.details',
+    header: false,
+    load: async () => (await import('../screens/catalog/CarDetailsScreen')).CarDetailsScreen,
   },
   EditProfile: {
     path: 'profile/edit',

@@ -2,11 +2,16 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type TabRoutes = Record<'Catalog' | 'Sell' | 'Service' | 'Chat' | 'Profile', undefined>;
+import type { CarSearchParams } from '../utils/carSearch';
+
+export type TabRoutes = Record<'Sell' | 'Service' | 'Chat' | 'Profile', undefined> & {
+  Catalog: CarSearchParams | undefined;
+};
 
 /** Parameters stand in links, so they are strings, and never personal data. */
 export type ScreenRoutes = {
   SignIn: undefined;
+  CarDetails: { carId: string };
   EditProfile: undefined;
   Staff: undefined;
 };

@@ -1,4 +1,5 @@
 export { auth } from './auth';
+export { catalog } from './catalog';
 export { common } from './common';
 export { photos } from './photos';
 export { profile } from './profile';

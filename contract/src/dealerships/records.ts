@@ -13,7 +13,7 @@ function isTimeZone(name: string): boolean {
   }
 }
 
-export const dealershipDetails = z.object({
+const fields = z.object({
   name: text(100),
   city: text(100),
   address: text(200),
@@ -27,5 +27,7 @@ export const dealershipDetails = z.object({
   services: z.array(z.enum(DEALERSHIP_SERVICES)).max(DEALERSHIP_SERVICES.length),
 });
 
-export const dealership = dealershipDetails.extend({ id, timeZone: z.string() });
+export const dealershipDetails = fields.refine(({ opensHour, closesHour }) => opensHour < closesHour, { path: ['closesHour'], error: 'too_small' });
+
+export const dealership = fields.extend({ id, timeZone: z.string() });
 export type Dealership = z.infer<typeof dealership>;

@@ -45,7 +45,7 @@ export async function startSession(platform: Platform, tx: Transaction, userId: 
 }
 
 export async function endSessions(
-  { events }: Platform,
+  { events }: Pick<Platform, 'events'>,
   tx: Transaction,
   which: SQL,
 ): Promise<void> {

@@ -5,6 +5,8 @@ import { SetupError } from '../platform/setupError';
 const count = z.coerce.number().int().min(1);
 export const port = z.coerce.number().int().min(0).max(65535);
 
+export const databaseUrl = z.string().regex(/^postgres(ql)?:\/\//, 'must begin with postgres://');
+
 const commaList = z
   .string()
   .transform(list => list.split(',').map(item => item.trim().toLowerCase()))

@@ -14,7 +14,10 @@ for (const name of await readdir('dist').catch(() => [])) {
 
 // Everything lands flat in dist/, where the code looks for its workers and assets.
 await build({
-  entryPoints: ['cli.ts', ...workers].map(path => ({ in: join('server/src', path), out: basename(path, '.ts') })),
+  entryPoints: ['cli.ts', ...workers].map(path => ({
+    in: join('server/src', path),
+    out: basename(path, '.ts'),
+  })),
   outdir: 'dist',
   bundle: true,
   splitting: true,
@@ -24,4 +27,7 @@ await build({
   external: Object.keys(dependencies),
   logLevel: 'warning',
 });
-await cp('server/migrations', 'dist/migrations', { recursive: true, filter: path => !path.endsWith('_snapshot.json') });
+await cp('server/migrations', 'dist/migrations', {
+  recursive: true,
+  filter: path => !path.endsWith('_snapshot.json'),
+});

@@ -18,7 +18,9 @@ export async function freePort(): Promise<number> {
 /** Debian keeps the server's programs off PATH. */
 function program(name: string): string {
   const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).sort().reverse() : [];
-  return versions.map(version => join(DEBIAN_VERSIONS, version, 'bin', name)).find(existsSync) ?? name;
+  return (
+    versions.map(version => join(DEBIAN_VERSIONS, version, 'bin', name)).find(existsSync) ?? name
+  );
 }
 
 /** PostgreSQL refuses to run as root. */

@@ -5,10 +5,13 @@ import { displayPhone, normalisePhone } from '../src/phone';
 import { rub, text } from '../src/values';
 
 describe('a phone', () => {
-  it.each(['89161234567', '9161234567', '+7 (916) 123-45-67', '7 916 123‑45‑67', '\u202a+7 916 1234567\u202c'])(
-    'has one spelling: %s',
-    typed => expect(normalisePhone(typed)).toBe('+79161234567'),
-  );
+  it.each([
+    '89161234567',
+    '9161234567',
+    '+7 (916) 123-45-67',
+    '7 916 123‑45‑67',
+    '\u202a+7 916 1234567\u202c',
+  ])('has one spelling: %s', typed => expect(normalisePhone(typed)).toBe('+79161234567'));
 
   it.each(['', '916123456', '8916123456', '891612345678', '+7916123456x'])('is not %j', typed =>
     expect(normalisePhone(typed)).toBeNull(),
@@ -27,7 +30,9 @@ describe('an amount', () => {
     ['154 754 км', 154_754],
   ])('reads %s', (typed, amount) => expect(parseAmount(typed)).toBe(amount));
 
-  it.each(['', '-5', '1,14,9000', '1e6', 'много'])('is not %j', typed => expect(parseAmount(typed)).toBeNull());
+  it.each(['', '-5', '1,14,9000', '1e6', 'много'])('is not %j', typed =>
+    expect(parseAmount(typed)).toBeNull(),
+  );
 
   it('may be the price of a very dear car', () => expect(rub.parse(657_000_000)).toBe(657_000_000));
 });

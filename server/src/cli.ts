@@ -2,6 +2,7 @@
 import { Command, InvalidArgumentError } from 'commander';
 
 import { description, version } from '../../package.json';
+import { addKey, createKeys, printPublicKey, useKey } from './commands/keys';
 import { SetupError } from './platform/setupError';
 
 const MAX_DEMO_CARS = 500_000;
@@ -24,6 +25,11 @@ program
   });
 
 program
+  .command('serve')
+  .description('run a production node; names any setting that is missing')
+  .action(async () => (await import('./commands/serve')).runServe());
+
+program
   .command('import-history')
   .description('send Avtocod JSON reports to the running server')
   .argument('<paths...>', 'report files, or folders of them')
@@ -31,6 +37,23 @@ program
   .action(async (paths: string[], options: { vin?: string }) => {
     await (await import('./commands/importHistory')).runImportHistory(paths, options);
   });
+
+const keys = program.command('keys').description('make and rotate the key file');
+keys.command('create <file>').description('make a new key file').action(createKeys);
+keys.command('add <file>').description('add an unused key and print its id').action(addKey);
+keys.command('use <file> <id>').description('use that key for anything new').action(useKey);
+keys
+  .command('public <file> [id]')
+  .description('print the key that verifies evidence')
+  .action(printPublicKey);
+
+const staff = program.command('staff').description('give or take staff rights; reads DATABASE_URL');
+staff
+  .command('add <phone>')
+  .action(async (phone: string) => (await import('./commands/staff')).setRole(phone, 'staff'));
+staff
+  .command('remove <phone>')
+  .action(async (phone: string) => (await import('./commands/staff')).setRole(phone, 'client'));
 
 try {
   await program.parseAsync();

@@ -27,7 +27,10 @@ const fields = z.object({
   services: z.array(z.enum(DEALERSHIP_SERVICES)).max(DEALERSHIP_SERVICES.length),
 });
 
-export const dealershipDetails = fields.refine(({ opensHour, closesHour }) => opensHour < closesHour, { path: ['closesHour'], error: 'too_small' });
+export const dealershipDetails = fields.refine(
+  ({ opensHour, closesHour }) => opensHour < closesHour,
+  { path: ['closesHour'], error: 'too_small' },
+);
 
 export const dealership = fields.extend({ id, timeZone: z.string() });
 export type Dealership = z.infer<typeof dealership>;

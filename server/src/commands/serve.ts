@@ -10,7 +10,14 @@ import { Keyring } from '../platform/keyring';
 import { createLog } from '../platform/log';
 import { createPlatform } from '../platform/platform';
 import { SmppGateway } from '../platform/smpp/gateway';
-import { commonConfig, commonSettings, databaseUrl, logLevel, port, readSettings } from './settings';
+import {
+  commonConfig,
+  commonSettings,
+  databaseUrl,
+  logLevel,
+  port,
+  readSettings,
+} from './settings';
 import { closeOnSignal } from './shutdown';
 
 const productionSettings = commonSettings.extend({
@@ -54,7 +61,10 @@ export async function runServe(): Promise<void> {
 
   const { fastify } = await buildApp(platform, configuredPortal(settings));
   if (settings.METRICS_PORT !== undefined) {
-    await createMetricsServer(fastify).listen({ host: settings.METRICS_HOST, port: settings.METRICS_PORT });
+    await createMetricsServer(fastify).listen({
+      host: settings.METRICS_HOST,
+      port: settings.METRICS_PORT,
+    });
   }
   closeOnSignal(async () => {
     await fastify.close();

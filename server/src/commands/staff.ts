@@ -27,5 +27,7 @@ export async function setRole(typedPhone: string, role: User['role']): Promise<v
     await endSessions({ events }, tx, eq(sessions.userId, user.id));
   });
   await database.close();
-  console.log(`${displayPhone(phone)} is ${role === 'staff' ? 'staff' : 'a client'} from the next sign-in.`);
+  console.log(
+    `${displayPhone(phone)} is ${role === 'staff' ? 'staff' : 'a client'} from the next sign-in.`,
+  );
 }

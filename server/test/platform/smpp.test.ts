@@ -19,7 +19,9 @@ afterEach(async () => {
 describe('SMS over SMPP', () => {
   it('sends Cyrillic as UCS-2 and returns the message id', async () => {
     expect(await gateway.send(PHONE, 'Код 012345, ё')).toBe('m1');
-    expect(centre.parts).toMatchObject([{ data_coding: 8, source_addr: 'CarMarket', dest_addr_ton: 1 }]);
+    expect(centre.parts).toMatchObject([
+      { data_coding: 8, source_addr: 'CarMarket', dest_addr_ton: 1 },
+    ]);
     expect(centre.takeText(PHONE)).toBe('Код 012345, ё');
   });
 
@@ -27,7 +29,11 @@ describe('SMS over SMPP', () => {
     const text = `${'ж'.repeat(66)}🚗${'щ'.repeat(80)}`;
     expect(await gateway.send(PHONE, text)).toBe('m1,m2,m3');
     const parts = centre.parts.map(part => part.short_message);
-    expect(parts.map(({ udh }) => [...udh[0].subarray(-2)])).toEqual([[3, 1], [3, 2], [3, 3]]);
+    expect(parts.map(({ udh }) => [...udh[0].subarray(-2)])).toEqual([
+      [3, 1],
+      [3, 2],
+      [3, 3],
+    ]);
     expect(parts.map(({ message }) => message.length)).toEqual([66, 67, 15]);
     expect(centre.takeText(PHONE)).toBe(text);
   });

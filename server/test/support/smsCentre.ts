@@ -23,7 +23,11 @@ export async function startSmsCentre() {
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return Object.assign(centre, {
-    account: { url: `smpp://127.0.0.1:${server.address().port}`, systemId: 'dealer', password: 'secret' },
+    account: {
+      url: `smpp://127.0.0.1:${server.address().port}`,
+      systemId: 'dealer',
+      password: 'secret',
+    },
     /** Takes everything sent to a phone so far, as one text. */
     takeText(phone) {
       const isTheirs = part => `+${part.destination_addr}` === phone;

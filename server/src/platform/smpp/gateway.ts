@@ -34,7 +34,12 @@ export class SmppGateway implements SmsGateway {
     if (!isRussianMobile(phone)) {
       throw invalidField('phone', 'invalid_phone', 'Codes go to Russian mobile numbers only');
     }
-    const route = { ...INTERNATIONAL, ...ALPHANUMERIC, source_addr: this.senderName, destination_addr: phone.slice(1) };
+    const route = {
+      ...INTERNATIONAL,
+      ...ALPHANUMERIC,
+      source_addr: this.senderName,
+      destination_addr: phone.slice(1),
+    };
     const messageIds: string[] = [];
     for (const part of toParts(text)) messageIds.push(await this.submit({ ...route, ...part }));
     return messageIds.join(',');
@@ -48,7 +53,10 @@ export class SmppGateway implements SmsGateway {
     if (!this.link || this.link.isBroken) this.link = new SmppLink(this.account);
     const { link } = this;
     await link.bound;
-    const { command_status: status, message_id: messageId = '' } = await link.request('submit_sm', fields);
+    const { command_status: status, message_id: messageId = '' } = await link.request(
+      'submit_sm',
+      fields,
+    );
     if (status === 0) return messageId;
     if (wait === undefined || !BUSY.includes(status)) {
       throw new Error(`The SMS centre refused a message with status ${status}`);

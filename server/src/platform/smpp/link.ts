@@ -25,7 +25,8 @@ export class SmppLink {
     this.session.on('error', (error: Error) => this.break(error));
     this.session.on('close', () => this.break(new Error('The SMS centre closed the connection')));
     this.session.on('pdu', (pdu: Pdu) => {
-      if (['enquire_link', 'deliver_sm', 'unbind'].includes(pdu.command)) this.session.send(pdu.response());
+      if (['enquire_link', 'deliver_sm', 'unbind'].includes(pdu.command))
+        this.session.send(pdu.response());
       if (pdu.command === 'unbind') this.isBroken = true;
     });
     this.keepAlive = setInterval(() => {
@@ -35,9 +36,15 @@ export class SmppLink {
   }
 
   /** A response that does not come breaks the link. */
-  request(command: 'bind_transmitter' | 'submit_sm' | 'enquire_link' | 'unbind', fields: object): Promise<Pdu> {
+  request(
+    command: 'bind_transmitter' | 'submit_sm' | 'enquire_link' | 'unbind',
+    fields: object,
+  ): Promise<Pdu> {
     return new Promise((resolve, reject) => {
-      const timer = setTimeout(() => this.break(new Error(`No response to ${command}`)), RESPONSE_WAIT_MS);
+      const timer = setTimeout(
+        () => this.break(new Error(`No response to ${command}`)),
+        RESPONSE_WAIT_MS,
+      );
       const fail = (error: Error) => {
         clearTimeout(timer);
         reject(error);

@@ -18,6 +18,9 @@ export function toParts(text: string) {
   return parts.map((part, index) => ({
     data_coding: UCS2,
     esm_class: HAS_HEADER,
-    short_message: Buffer.concat([Buffer.of(5, 0, 3, reference, parts.length, index + 1), encode(part)]),
+    short_message: Buffer.concat([
+      Buffer.of(5, 0, 3, reference, parts.length, index + 1),
+      encode(part),
+    ]),
   }));
 }

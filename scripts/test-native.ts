@@ -12,8 +12,15 @@ type Platform = 'android' | 'ios';
 
 interface Library {
   name: string;
-  folder: string;
-  codegenConfig?: { name: string; includesGeneratedCode?: boolean };
+  /** The names under which codegen writes its interfaces. */
+  specs: string[];
+}
+
+interface CodegenConfig {
+  name: string;
+  /** The older way to list them. */
+  libraries?: { name: string }[];
+  includesGeneratedCode?: boolean;
 }
 
 const APP = path.join(import.meta.dirname, '../app');
@@ -49,6 +56,11 @@ const runScript = (name: string, script: string, ...args: string[]) =>
 const readManifest = async (folder: string) =>
   JSON.parse(await readFile(path.join(folder, 'package.json'), 'utf8'));
 
+function specsOf(config: CodegenConfig | undefined): string[] {
+  if (!config || config.includesGeneratedCode) return [];
+  return (config.libraries ?? [config]).map(({ name }) => name);
+}
+
 /** The app's dependencies that carry native code for this platform. */
 async function nativeLibraries(platform: Platform): Promise<Library[]> {
   const { dependencies } = await readManifest(APP);
@@ -58,7 +70,7 @@ async function nativeLibraries(platform: Platform): Promise<Library[]> {
     const files = await readdir(folder);
     const hasPod = platform === 'ios' && files.some(file => file.endsWith('.podspec'));
     if (hasPod || files.includes(platform)) {
-      libraries.push({ name, folder, codegenConfig: (await readManifest(folder)).codegenConfig });
+      libraries.push({ name, specs: specsOf((await readManifest(folder)).codegenConfig) });
     }
   }
   return libraries;
@@ -91,9 +103,7 @@ async function checkCodegen(
   );
 
   const generated = await readdir(output, { recursive: true });
-  const specs = libraries.flatMap(({ codegenConfig }) =>
-    codegenConfig && !codegenConfig.includesGeneratedCode ? [codegenConfig.name] : [],
-  );
+  const specs = libraries.flatMap(library => library.specs);
   const missing = specs.filter(spec => !generated.some(file => file.includes(spec)));
   assert(missing.length === 0, `No ${platform} code generated for: ${missing.join(', ')}`);
   return `codegen writes all ${specs.length} specs`;

@@ -49,10 +49,15 @@ export function PhotosField(props: PhotosFieldProps) {
     return () => onPendingChange?.(false);
   }, [pending, onPendingChange]);
 
+  function advice() {
+    if (queue.uploads.some(upload => upload.error)) return t('photos.settleFailed');
+    return room > 0 ? hint : t('photos.full', { max });
+  }
+
   return (
     <Field
       label={label}
-      hint={room > 0 ? hint : t('photos.full', { max })}
+      hint={advice()}
       error={queue.pickError ? errorText(queue.pickError) : error}
     >
       <Stack gap="sm">

@@ -8,6 +8,7 @@ export const photos = {
   discard: 'Do not upload this photo',
   reload: 'The photo did not load. Try again',
   full: 'The limit is {{max}}. Remove a photo to add another.',
+  settleFailed: 'To continue, retry or remove what did not upload.',
   errors: {
     not_a_photo: 'This file is not a photo. Choose a JPEG, PNG or WebP.',
     photo_too_many_pixels: 'This photo is over 50 megapixels. Choose a smaller one.',

@@ -9,8 +9,8 @@ export const importReport = z.object({
   unchanged: z.int(),
   /** Cars that left a named feed. */
   unlisted: z.int(),
-  /** `row` is a car's place in the file, from 1, not counting titles, headers or blank rows. */
-  rejected: z.array(z.object({ row: z.int(), reason: z.string() })),
+  /** `row` counts the file's cars from 1. `line` is the spreadsheet's row, or the XML's line. */
+  rejected: z.array(z.object({ row: z.int(), line: z.int(), reason: z.string() })),
   warnings: z.array(z.string()),
 });
 export type ImportReport = z.infer<typeof importReport>;

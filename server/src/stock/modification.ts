@@ -1,11 +1,6 @@
 import type { Drive, Fuel, Transmission } from '@car-marketplace/contract/catalog/values';
 
-/** Each value with the pattern that means it. The first that fits is taken. */
-export type Meanings<T> = [T, RegExp][];
-
-export function meaningOf<T>(meanings: Meanings<T>, text: string): T | undefined {
-  return meanings.find(([, pattern]) => pattern.test(text))?.[0];
-}
+import { meaningOf, type Meanings } from './meanings';
 
 const FUEL_MARKS: Meanings<Fuel> = [
   ['hybrid', /hyb/i],

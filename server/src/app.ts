@@ -24,6 +24,7 @@ import type { Platform } from './platform/platform';
 import { socketRoute } from './realtime/routes';
 import { openReference } from './reference/reference';
 import { referenceRoutes } from './reference/routes';
+import { stockRoutes } from './stock/routes';
 
 /** Every feature, wired together. The demo and production both run exactly this. */
 export async function buildApp(platform: Platform, portal: Portal): Promise<Router> {
@@ -41,6 +42,7 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   dealershipRoutes(router, platform);
   referenceRoutes(router, platform, reference);
   catalogRoutes(router, platform, catalog);
+  stockRoutes(router, platform, catalog);
   photoRoutes(router, platform);
   erasePhotosWithAccounts(platform);
   notificationRoutes(router, platform);

@@ -2,6 +2,7 @@
 import { Command, InvalidArgumentError } from 'commander';
 
 import { description, version } from '../../package.json';
+import type { ImportStockOptions } from './commands/importStock';
 import { addKey, createKeys, printPublicKey, useKey } from './commands/keys';
 import { SetupError } from './platform/setupError';
 
@@ -28,6 +29,17 @@ program
   .command('serve')
   .description('run a production node; names any setting that is missing')
   .action(async () => (await import('./commands/serve')).runServe());
+
+program
+  .command('import-stock')
+  .description("send a dealer's Auto.ru XML feed or CSV file to the running server")
+  .argument('<file>')
+  .option('--dealership <name>', 'its id or a part of its name; needed if there are several')
+  .option('--feed <name>', "the file is this feed's whole stock: unlist the cars that it lacks")
+  .option('--dry-run', 'report what would change, and store nothing')
+  .action(async (path: string, options: ImportStockOptions) => {
+    await (await import('./commands/importStock')).runImportStock(path, options);
+  });
 
 program
   .command('import-history')

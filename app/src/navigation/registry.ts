@@ -42,4 +42,22 @@ export const screens: { [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> }
     title: 'profile.staffMode',
     load: async () => (await import('../screens/staff/StaffScreen')).StaffScreen,
   },
+  Stock: {
+    path: 'staff/stock',
+    access: 'staff',
+    title: 'stock.title',
+    load: async () => (await import('../screens/staff/StockScreen')).StockScreen,
+  },
+  PublishCar: {
+    path: 'staff/stock/new',
+    access: 'staff',
+    title: 'stock.publishCar',
+    load: async () => (await import('../screens/staff/StockCarScreen')).PublishCarScreen,
+  },
+  StockCar: {
+    path: 'staff/stock/:carId',
+    access: 'staff',
+    title: 'stock.editCar',
+    load: async () => (await import('../screens/staff/StockCarScreen')).StockCarScreen,
+  },
 };

@@ -14,6 +14,9 @@ export type ScreenRoutes = {
   CarDetails: { carId: string };
   EditProfile: undefined;
   Staff: undefined;
+  Stock: undefined;
+  PublishCar: undefined;
+  StockCar: { carId: string };
 };
 
 export type RootRoutes = ScreenRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };

@@ -4,3 +4,4 @@ export { common } from './common';
 export { photos } from './photos';
 export { profile } from './profile';
 export { shell } from './shell';
+export { stock } from './stock';

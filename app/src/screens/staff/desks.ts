@@ -4,4 +4,6 @@ import type { Queue } from '../../components/staff/QueueTile';
 /** Work that waits for staff, each with its count. */
 export const queues: Queue[] = [];
 
-export const deskLinks: ScreenLink[] = [];
+export const deskLinks: ScreenLink[] = [
+  { screen: 'Stock', icon: 'garage-variant', title: 'stock.title' },
+];

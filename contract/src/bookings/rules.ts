@@ -1,0 +1,29 @@
+import { tz } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+
+import type { BookingStatus } from './records';
+
+export const MAX_FUTURE_BOOKINGS = 5;
+export const CANCELLATION_NOTICE_HOURS = 2;
+const BOOKABLE_DAYS_AHEAD = 180;
+
+/** Neither done nor cancelled. */
+export const OPEN_STATUSES = ['requested', 'confirmed'] as const;
+
+export function isOpen(status: BookingStatus): boolean {
+  return OPEN_STATUSES.some(open => open === status);
+}
+
+export function isTooLateToCancel(slotStart: Date, now: Date): boolean {
+  return slotStart.getTime() - now.getTime() < CANCELLATION_NOTICE_HOURS * 60 * 60 * 1000;
+}
+
+/** The calendar day of a moment in a dealership's time zone. */
+export function dayIn(timeZone: string, moment: Date | number): string {
+  return formatISO(moment, { representation: 'date', in: tz(timeZone) });
+}
+
+export function bookableDays(timeZone: string, now: Date | number) {
+  return { min: dayIn(timeZone, now), max: dayIn(timeZone, addDays(now, BOOKABLE_DAYS_AHEAD)) };
+}

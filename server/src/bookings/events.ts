@@ -1,0 +1,3 @@
+import { defineEvent } from '../platform/events';
+
+export const diagnosticDone = defineEvent<{ ownedCarId: string }>('diagnostic.done');

@@ -28,6 +28,30 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"dealership_id" uuid NOT NULL,
+	"car_ref" uuid NOT NULL,
+	"car_title" text NOT NULL,
+	"service_job_id" uuid,
+	"slot_start" timestamp (3) with time zone NOT NULL,
+	"slot_end" timestamp (3) with time zone NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "service_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"english_name" text,
+	"from_price_rub" integer NOT NULL,
+	"duration_min" integer NOT NULL,
+	"position" integer NOT NULL,
+	"offered" boolean NOT NULL,
+	CONSTRAINT "service_jobs_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
 CREATE TABLE "cars" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"make" text NOT NULL,
@@ -78,6 +102,18 @@ CREATE TABLE "dealerships" (
 CREATE TABLE "demo_state" (
 	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"clock_offset_ms" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "owned_cars" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"make" text NOT NULL,
+	"model" text NOT NULL,
+	"year" integer NOT NULL,
+	"mileage_km" integer NOT NULL,
+	"vin" text,
+	"plate" text,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "history_checks" (
@@ -181,21 +217,61 @@ CREATE TABLE "reference_additions" (
 	"data" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sale_offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sell_request_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount_rub" integer NOT NULL,
+	"valid_until" timestamp (3) with time zone NOT NULL,
+	"answer" text
+);
+--> statement-breakpoint
+CREATE TABLE "sell_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"owned_car_id" uuid,
+	"answers" jsonb NOT NULL,
+	"condition" integer NOT NULL,
+	"estimate_min_rub" integer,
+	"estimate_max_rub" integer,
+	"sales_count" integer NOT NULL,
+	"stage" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_service_job_id_service_jobs_id_fk" FOREIGN KEY ("service_job_id") REFERENCES "public"."service_jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cars" ADD CONSTRAINT "cars_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "owned_cars" ADD CONSTRAINT "owned_cars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_checks" ADD CONSTRAINT "history_checks_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_checks" ADD CONSTRAINT "history_checks_retracted_by_users_id_fk" FOREIGN KEY ("retracted_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "muted_topics" ADD CONSTRAINT "muted_topics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sale_offers" ADD CONSTRAINT "sale_offers_sell_request_id_sell_requests_id_fk" FOREIGN KEY ("sell_request_id") REFERENCES "public"."sell_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sell_requests" ADD CONSTRAINT "sell_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sell_requests" ADD CONSTRAINT "sell_requests_owned_car_id_owned_cars_id_fk" FOREIGN KEY ("owned_car_id") REFERENCES "public"."owned_cars"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bookings_user_id_index" ON "bookings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bookings_car_ref_index" ON "bookings" USING btree ("car_ref");--> statement-breakpoint
+CREATE INDEX "bookings_dealership_id_slot_start_index" ON "bookings" USING btree ("dealership_id","slot_start");--> statement-breakpoint
+CREATE INDEX "bookings_status_slot_end_index" ON "bookings" USING btree ("status","slot_end");--> statement-breakpoint
 CREATE UNIQUE INDEX "cars_import_key" ON "cars" USING btree ("import_key") WHERE "cars"."import_key" is not null;--> statement-breakpoint
 CREATE INDEX "cars_sales" ON "cars" USING btree ("make","model","year") WHERE "cars"."sold_at" is not null;--> statement-breakpoint
+CREATE INDEX "owned_cars_user_id_index" ON "owned_cars" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "history_checks_vin_index" ON "history_checks" USING btree ("vin");--> statement-breakpoint
 CREATE UNIQUE INDEX "history_checks_once" ON "history_checks" USING btree ("vin","content_hash") WHERE "history_checks"."retracted_at" is null;--> statement-breakpoint
 CREATE INDEX "identity_sign_ins_user_id_index" ON "identity_sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "pushes_user_id_created_at_index" ON "pushes" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "allowance_uses_bucket_freed_at_index" ON "allowance_uses" USING btree ("bucket","freed_at");
+CREATE INDEX "allowance_uses_bucket_freed_at_index" ON "allowance_uses" USING btree ("bucket","freed_at");--> statement-breakpoint
+CREATE INDEX "sale_offers_sell_request_id_index" ON "sale_offers" USING btree ("sell_request_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sale_offers_one_accepted" ON "sale_offers" USING btree ("sell_request_id") WHERE "sale_offers"."answer" = 'accepted';--> statement-breakpoint
+CREATE INDEX "sell_requests_user_id_index" ON "sell_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sell_requests_owned_car_id_index" ON "sell_requests" USING btree ("owned_car_id");--> statement-breakpoint
+CREATE INDEX "sell_requests_stage_created_at_index" ON "sell_requests" USING btree ("stage","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "sell_requests_one_a_car" ON "sell_requests" USING btree ("owned_car_id") WHERE "sell_requests"."stage" <> 'closed';

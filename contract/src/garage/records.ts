@@ -34,6 +34,6 @@ export const ownedCar = z.object({
 });
 export type OwnedCar = z.infer<typeof ownedCar>;
 
-export function carTitle(car: Pick<OwnedCar, 'make' | 'model' | 'year'>): string {
+export function carWithYear(car: Pick<OwnedCar, 'make' | 'model' | 'year'>): string {
   return `${car.make} ${car.model}, ${car.year}`;
 }

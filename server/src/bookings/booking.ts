@@ -1,6 +1,6 @@
 import type { Booking, BookingForm } from '@car-marketplace/contract/bookings/records';
 import { dayIn, MAX_FUTURE_BOOKINGS } from '@car-marketplace/contract/bookings/rules';
-import { carTitle } from '@car-marketplace/contract/garage/records';
+import { carWithYear } from '@car-marketplace/contract/garage/records';
 import { isEqual } from 'date-fns';
 import { and, eq, gt } from 'drizzle-orm';
 
@@ -63,7 +63,7 @@ export async function book(
   await lockName(tx, `calendar:${form.dealershipId.toLowerCase()}:${form.kind}`);
   const rows = await tx
     .insert(bookings)
-    .values({ ...form, ...slot, userId, carTitle: carTitle(car), status: 'requested' })
+    .values({ ...form, ...slot, userId, carTitle: carWithYear(car), status: 'requested' })
     .returning({ id: bookings.id })
     .catch((error: unknown) => {
       if (!violatesConstraint(error, ONE_BOOKING_A_SLOT)) throw error;

@@ -1,4 +1,4 @@
-import { carTitle } from '@car-marketplace/contract/garage/records';
+import { carWithYear } from '@car-marketplace/contract/garage/records';
 import { OFFER_VALID_HOURS, type SaleOfferForm } from '@car-marketplace/contract/selling/records';
 import { addHours } from 'date-fns';
 import { eq, inArray } from 'drizzle-orm';
@@ -18,7 +18,7 @@ export function makeOffer(platform: Platform, sellRequestId: string, form: SaleO
     const validUntil = addHours(now, OFFER_VALID_HOURS);
     await tx.insert(saleOffers).values({ ...form, sellRequestId, validUntil });
     await setStage(tx, sellRequestId, 'inspected');
-    const content = { topic: 'offers', sellRequestId, carName: carTitle(request.answers) } as const;
+    const content = { topic: 'offers', sellRequestId, carName: carWithYear(request.answers) } as const;
     await notify(platform, tx, [{ userId: request.userId, content }]);
   });
 }

@@ -10,9 +10,13 @@ import { lockName, onlyRow } from '../platform/database/queries';
 import type { Queryable, Transaction } from '../platform/database/types';
 import type { Platform } from '../platform/platform';
 import { found, Refusal } from '../platform/refusal';
-import type { Directory } from '../reference/directory';
 import { ownedCarRemoved } from './events';
 import { ownedCars } from './tables';
+
+type CarName = Pick<OwnedCar, 'make' | 'model'>;
+
+/** Gives a make and model the one spelling that the catalog stores. */
+export type SpellCar = (typed: CarName) => CarName;
 
 /**
  * Every step that changes a user's cars, bookings or sell requests takes this lock first. Their
@@ -38,11 +42,9 @@ export async function readOwnedCar(db: Queryable, userId: string, id: string): P
   return found(car, 'car');
 }
 
-function columnsOf(directory: Directory, { make, model, year, mileageKm, vin, plate }: OwnedCarForm) {
+function columnsOf({ make, model, year, mileageKm, vin, plate }: OwnedCarForm) {
   return {
-    make: directory.spellMake(make),
-    model: directory.spellModel(make, model),
-    year,
+make,model,    year,
     mileageKm,
     vin,
     plate: plate ? plate.toUpperCase() : null,
@@ -51,7 +53,6 @@ function columnsOf(directory: Directory, { make, model, year, mileageKm, vin, pl
 
 export async function addOwnedCar(
   tx: Transaction,
-  directory: Directory,
   car: OwnedCarForm & { userId: string; createdAt: Date },
 ): Promise<OwnedCar> {
   const { userId, createdAt } = car;
@@ -61,17 +62,18 @@ export async function addOwnedCar(
       details: { limit: MAX_OWNED_CARS },
     });
   }
-  const row = { ...columnsOf(directory, car), userId, createdAt };
+  const row = { ...columnsOf(car), userId, createdAt };
   return onlyRow(await tx.insert(ownedCars).values(row).returning());
 }
 
 export async function editOwnedCar(
   tx: Transaction,
-  directory: Directory,
+  spell: SpellCar,
   { userId, id, ...changes }: Partial<OwnedCarForm> & { userId: string; id: string },
 ): Promise<OwnedCar> {
   await lockGarage(tx, userId);
-  const columns = columnsOf(directory, { ...(await readOwnedCar(tx, userId, id)), ...changes });
+  const edited = { ...(await readOwnedCar(tx, userId, id)), ...changes };
+  const columns = columnsOf({ ...edited, ...spell(edited) });
   return onlyRow(await tx.update(ownedCars).set(columns).where(eq(ownedCars.id, id)).returning());
 }
 

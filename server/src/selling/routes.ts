@@ -3,10 +3,9 @@ import {
   sellingEndpoints as seller,
 } from '@car-marketplace/contract/selling/endpoints';
 
-import type { Catalog } from '../catalog/catalog';
+import type { SpellCar } from '../garage/ownedCars';
 import type { Router } from '../platform/http/router';
 import type { Platform } from '../platform/platform';
-import type { Reference } from '../reference/reference';
 import { answerOffer, makeOffer } from './offers';
 import { listOwnSellRequests, readQueue, readSellRequest } from './reading';
 import { closeRequest, markInspected, withdrawRequest } from './steps';
@@ -15,15 +14,11 @@ import { valueCar } from './valuation';
 export function sellingRoutes(
   router: Router,
   platform: Platform,
-  reference: Reference,
-  catalog: Catalog,
+spell: SpellCar
 ): void {
   const { db, clock } = platform;
 
-  router.handle(seller.value, ({ caller: { userId }, body }) => {
-    const spelling = { directory: reference.directory, speller: catalog.speller() };
-    return platform.transaction(tx => valueCar(tx, { ...spelling, userId, now: clock.now() }, body));
-  });
+  router.handle(seller.value, ({ caller, body }) => platform.transaction(tx => valueCar(tx, clock.now(), caller.userId, { ...body, ...spell(body) })));
   router.handle(seller.list, async ({ caller }) => ({
     items: await listOwnSellRequests(db, clock.now(), caller.userId),
   }));

@@ -4,13 +4,11 @@ import { subMonths } from 'date-fns';
 import { and, eq, ne } from 'drizzle-orm';
 
 import { soldPrices } from '../catalog/sales';
-import type { Speller } from '../catalog/speller';
 import { addOwnedCar, listOwnedCars, lockGarage, readOwnedCar } from '../garage/ownedCars';
 import { requireOwnPhotos } from '../photos/library';
 import { onlyRow } from '../platform/database/queries';
 import type { Transaction } from '../platform/database/types';
 import { Refusal } from '../platform/refusal';
-import type { Directory } from '../reference/directory';
 import { estimate } from './estimate';
 import { readSellRequest } from './reading';
 import { setStage } from './steps';
@@ -18,19 +16,11 @@ import { sellRequests } from './tables';
 
 const RECENT_MONTHS = 12;
 
-interface Valuation {
-  now: Date;
-  userId: string;
-  directory: Directory;
-  speller: Speller;
-}
-
-async function carOf(tx: Transaction, valuation: Valuation, form: Questionnaire): Promise<OwnedCar> {
-  const { now, userId, directory } = valuation;
+async function carOf(tx: Transaction, now: Date, userId: string, form: Questionnaire): Promise<OwnedCar> {
   if (form.ownedCarId) return readOwnedCar(tx, userId, form.ownedCarId);
   const owned = form.vin ? await listOwnedCars(tx, userId) : [];
   const known = owned.find(car => car.vin === form.vin);
-  return known ?? addOwnedCar(tx, directory, { ...form, userId, createdAt: now });
+  return known ?? addOwnedCar(tx, { ...form, userId, createdAt: now });
 }
 
 /** A new estimate replaces an earlier one or a declined sale, but not a sale that is under way. */
@@ -46,19 +36,17 @@ async function closeEarlierRequest(tx: Transaction, ownedCarId: string): Promise
   await setStage(tx, earlier.id, 'closed');
 }
 
+/** The make and model come in their stored spelling. */
 export async function valueCar(
   tx: Transaction,
-  valuation: Valuation,
-  typed: Questionnaire,
+now: Date, userId: string, form: Questionnaire
 ): Promise<SellRequest> {
-  const { now, userId, speller } = valuation;
-  const form = { ...typed, ...speller.spellCar(typed) };
   const { make, model, trim, year, mileageKm, owners, condition, accidents, vin } = form;
   const photos = [...new Set(form.photos)];
   await requireOwnPhotos(tx, userId, 'photos', photos);
 
   await lockGarage(tx, userId);
-  const car = await carOf(tx, valuation, form);
+  const car = await carOf(tx, now, userId, form);
   await closeEarlierRequest(tx, car.id);
 
   const prices = await soldPrices(tx, form, subMonths(now, RECENT_MONTHS));

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
 import { authErrors } from './auth/errors';
+import { bookingErrors } from './bookings/errors';
 import { catalogErrors } from './catalog/errors';
+import { garageErrors } from './garage/errors';
 import { identityErrors } from './identity/errors';
 import { lenderErrors } from './lenders/errors';
 import { loanErrors } from './loans/errors';
 import { historyErrors } from './history/errors';
 import { photoErrors } from './photos/errors';
+import { sellingErrors } from './selling/errors';
 import { stockErrors } from './stock/errors';
 
 const commonErrors = {
@@ -27,12 +30,15 @@ const commonErrors = {
 export const ERROR_STATUS = {
   ...commonErrors,
   ...authErrors,
+  ...bookingErrors,
   ...catalogErrors,
+  ...garageErrors,
   ...identityErrors,
   ...lenderErrors,
   ...loanErrors,
   ...historyErrors,
   ...photoErrors,
+  ...sellingErrors,
   ...stockErrors,
 } as const;
 

@@ -3,9 +3,13 @@ import { reportFieldProblems } from '@car-marketplace/contract/validation';
 import { createIdentify } from './auth/accessTokens';
 import { authRoutes } from './auth/routes';
 import { authUpkeep } from './auth/upkeep';
+import { bookingRoutes } from './bookings/routes';
+import { bookingUpkeep } from './bookings/upkeep';
 import { Catalog } from './catalog/catalog';
 import { catalogRoutes } from './catalog/routes';
 import { dealershipRoutes } from './dealerships/routes';
+import { eraseGaragesWithAccounts, type SpellCar } from './garage/ownedCars';
+import { garageRoutes } from './garage/routes';
 import type { Portal } from './identity/portalClient';
 import { identityRoutes } from './identity/routes';
 import { identityUpkeep } from './identity/signIn';
@@ -24,6 +28,8 @@ import type { Platform } from './platform/platform';
 import { socketRoute } from './realtime/routes';
 import { openReference } from './reference/reference';
 import { referenceRoutes } from './reference/routes';
+import { sellingRoutes } from './selling/routes';
+import { sellingUpkeep } from './selling/upkeep';
 import { stockRoutes } from './stock/routes';
 
 /** Every feature, wired together. The demo and production both run exactly this. */
@@ -53,6 +59,14 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   identityUpkeep(platform);
   const activeProgrammes = cacheActiveProgrammes(platform);
   lenderRoutes(router, platform, activeProgrammes);
+
+  const spellCar: SpellCar = typed => catalog.speller().spellCar(typed);
+  garageRoutes(router, platform, spellCar);
+  eraseGaragesWithAccounts(platform);
+  sellingRoutes(router, platform, spellCar);
+  sellingUpkeep(platform);
+  bookingRoutes(router, platform);
+  bookingUpkeep(platform);
 
   fastify.addHook('onReady', () => platform.sweeps.start());
   fastify.addHook('onClose', () => platform.sweeps.stop());

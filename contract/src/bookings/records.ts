@@ -57,7 +57,13 @@ export const booking = z.object({
   userId: id,
   kind: z.enum(BOOKING_KINDS),
   dealershipId: id,
-  dealership: dealership.pick({ name: true, city: true, address: true, phone: true, timeZone: true }),
+  dealership: dealership.pick({
+    name: true,
+    city: true,
+    address: true,
+    phone: true,
+    timeZone: true,
+  }),
   carRef: id,
   carTitle: z.string(),
   serviceJobId: id.nullable(),
@@ -69,7 +75,10 @@ export const booking = z.object({
 export type Booking = z.infer<typeof booking>;
 
 /** How staff reach a client. The phone is null once the account is deleted. */
-export const clientContact = z.object({ phone: z.string().nullable(), name: z.string().nullable() });
+export const clientContact = z.object({
+  phone: z.string().nullable(),
+  name: z.string().nullable(),
+});
 export type ClientContact = z.infer<typeof clientContact>;
 
 export const staffBooking = booking.extend({

@@ -20,6 +20,7 @@ export const pushContent = z.discriminatedUnion('topic', [
   z.object({
     topic: z.literal('bookings'),
     bookingId: id,
+    status: z.enum(['confirmed', 'cancelled']),
     slotStart: instant,
     timeZone: z.string(),
   }),

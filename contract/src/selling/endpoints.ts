@@ -56,7 +56,8 @@ export const sellingEndpoints = {
     method: 'POST',
     path: '/sell-requests/:id/withdraw',
     access: 'user',
-    summary: 'Close my request, declining its offers and cancelling its diagnostic if there is time',
+    summary:
+      'Close my request, declining its offers and cancelling its diagnostic if there is time',
     params: byId,
     reply: sellRequest,
   }),

@@ -42,9 +42,13 @@ async function requireRoomForOneMore(tx: Transaction, now: Date, userId: string)
   const isUpcoming = and(isActive(now), gt(bookings.slotStart, now));
   const held = await tx.$count(bookings, and(eq(bookings.userId, userId), isUpcoming));
   if (held < MAX_FUTURE_BOOKINGS) return;
-  throw new Refusal('too_many_bookings', `At most ${MAX_FUTURE_BOOKINGS} bookings may be upcoming`, {
-    details: { limit: MAX_FUTURE_BOOKINGS },
-  });
+  throw new Refusal(
+    'too_many_bookings',
+    `At most ${MAX_FUTURE_BOOKINGS} bookings may be upcoming`,
+    {
+      details: { limit: MAX_FUTURE_BOOKINGS },
+    },
+  );
 }
 
 export async function book(
@@ -55,7 +59,9 @@ export async function book(
 ): Promise<Booking> {
   await lockGarage(tx, userId);
   const car =
-    form.kind === 'viewing' ? await carToView(tx, form) : await readOwnedCar(tx, userId, form.carRef);
+    form.kind === 'viewing'
+      ? await carToView(tx, form)
+      : await readOwnedCar(tx, userId, form.carRef);
   const slot = await slotOf(tx, now, form);
   await requireRoomForOneMore(tx, now, userId);
 

@@ -60,7 +60,11 @@ export async function readBooking(db: Queryable, id: string): Promise<StaffBooki
   return found(booking, 'booking');
 }
 
-export async function listOwnBookings(db: Queryable, now: Date, userId: string): Promise<Booking[]> {
+export async function listOwnBookings(
+  db: Queryable,
+  now: Date,
+  userId: string,
+): Promise<Booking[]> {
   const rows = await selectBookings(db, eq(bookings.userId, userId))
     .orderBy(
       sql`case when ${isActive(now)} then ${bookings.slotStart} end nulls last`,
@@ -76,7 +80,10 @@ export async function listDay(
   { dealershipId, date }: StaffBookingQuery,
 ): Promise<StaffBooking[]> {
   const sites = dealershipId ? [await readDealership(db, dealershipId)] : await listDealerships(db);
-  return findBookings(db, or(...sites.map(site => isOnDay(site, date ?? dayIn(site.timeZone, now)))));
+  return findBookings(
+    db,
+    or(...sites.map(site => isOnDay(site, date ?? dayIn(site.timeZone, now)))),
+  );
 }
 
 export async function listUnconfirmed(

@@ -44,7 +44,9 @@ export async function readOwnedCar(db: Queryable, userId: string, id: string): P
 
 function columnsOf({ make, model, year, mileageKm, vin, plate }: OwnedCarForm) {
   return {
-make,model,    year,
+    make,
+    model,
+    year,
     mileageKm,
     vin,
     plate: plate ? plate.toUpperCase() : null,

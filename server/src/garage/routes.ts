@@ -2,7 +2,13 @@ import { garageEndpoints as garage } from '@car-marketplace/contract/garage/endp
 
 import type { Router } from '../platform/http/router';
 import type { Platform } from '../platform/platform';
-import { addOwnedCar, editOwnedCar, listOwnedCars, removeOwnedCar, type SpellCar } from './ownedCars';
+import {
+  addOwnedCar,
+  editOwnedCar,
+  listOwnedCars,
+  removeOwnedCar,
+  type SpellCar,
+} from './ownedCars';
 
 export function garageRoutes(router: Router, platform: Platform, spell: SpellCar): void {
   const { db, clock } = platform;

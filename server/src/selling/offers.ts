@@ -18,7 +18,11 @@ export function makeOffer(platform: Platform, sellRequestId: string, form: SaleO
     const validUntil = addHours(now, OFFER_VALID_HOURS);
     await tx.insert(saleOffers).values({ ...form, sellRequestId, validUntil });
     await setStage(tx, sellRequestId, 'inspected');
-    const content = { topic: 'offers', sellRequestId, carName: carWithYear(request.answers) } as const;
+    const content = {
+      topic: 'offers',
+      sellRequestId,
+      carName: carWithYear(request.answers),
+    } as const;
     await notify(platform, tx, [{ userId: request.userId, content }]);
   });
 }
@@ -35,7 +39,8 @@ export function answerOffer(
       'offer',
     );
     if (offer.status === answer) return;
-    if (offer.status === 'expired') throw new Refusal('sale_offer_expired', 'The offer has expired');
+    if (offer.status === 'expired')
+      throw new Refusal('sale_offer_expired', 'The offer has expired');
     if (offer.status !== 'open') {
       throw new Refusal('sale_offer_answered', `The offer is already ${offer.status}`);
     }

@@ -69,7 +69,9 @@ async function findRequests(
     .orderBy(...order)
     .limit(limit);
 
-  const offeredIds = rows.filter(row => row.request.stage !== 'estimated').map(row => row.request.id);
+  const offeredIds = rows
+    .filter(row => row.request.stage !== 'estimated')
+    .map(row => row.request.id);
   const offers = offeredIds.length
     ? await db
         .select()
@@ -114,7 +116,11 @@ export async function readSellRequest(
   return found(request, 'sell request');
 }
 
-export function listOwnSellRequests(db: Queryable, now: Date, userId: string): Promise<SellRequest[]> {
+export function listOwnSellRequests(
+  db: Queryable,
+  now: Date,
+  userId: string,
+): Promise<SellRequest[]> {
   return findRequests(db, now, {
     where: eq(sellRequests.userId, userId),
     order: [eq(sellRequests.stage, 'closed'), desc(sellRequests.createdAt)],

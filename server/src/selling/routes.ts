@@ -11,14 +11,14 @@ import { listOwnSellRequests, readQueue, readSellRequest } from './reading';
 import { closeRequest, markInspected, withdrawRequest } from './steps';
 import { valueCar } from './valuation';
 
-export function sellingRoutes(
-  router: Router,
-  platform: Platform,
-spell: SpellCar
-): void {
+export function sellingRoutes(router: Router, platform: Platform, spell: SpellCar): void {
   const { db, clock } = platform;
 
-  router.handle(seller.value, ({ caller, body }) => platform.transaction(tx => valueCar(tx, clock.now(), caller.userId, { ...body, ...spell(body) })));
+  router.handle(seller.value, ({ caller, body }) =>
+    platform.transaction(tx =>
+      valueCar(tx, clock.now(), caller.userId, { ...body, ...spell(body) }),
+    ),
+  );
   router.handle(seller.list, async ({ caller }) => ({
     items: await listOwnSellRequests(db, clock.now(), caller.userId),
   }));

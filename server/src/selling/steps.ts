@@ -22,7 +22,10 @@ export function takeStep(
   step: (tx: Transaction, request: SellRequest, now: Date) => Promise<void>,
 ): Promise<StaffSellRequest> {
   return platform.transaction(async tx => {
-    await lockGarage(tx, ref.userId ?? (await readSellRequest(tx, platform.clock.now(), ref)).userId);
+    await lockGarage(
+      tx,
+      ref.userId ?? (await readSellRequest(tx, platform.clock.now(), ref)).userId,
+    );
     const now = platform.clock.now();
     await step(tx, await readSellRequest(tx, now, ref), now);
     return readSellRequest(tx, now, ref);

@@ -14,7 +14,10 @@ function isOfCar(ownedCarId: string, ...stages: Stage[]) {
 
 export function sellingUpkeep({ events }: Platform): void {
   events.during(diagnosticDone, async (tx, { ownedCarId }) => {
-    await tx.update(sellRequests).set({ stage: 'inspected' }).where(isOfCar(ownedCarId, 'estimated'));
+    await tx
+      .update(sellRequests)
+      .set({ stage: 'inspected' })
+      .where(isOfCar(ownedCarId, 'estimated'));
   });
 
   events.during(ownedCarRemoved, async (tx, { ownedCarId }) => {

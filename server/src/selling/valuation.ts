@@ -16,7 +16,12 @@ import { sellRequests } from './tables';
 
 const RECENT_MONTHS = 12;
 
-async function carOf(tx: Transaction, now: Date, userId: string, form: Questionnaire): Promise<OwnedCar> {
+async function carOf(
+  tx: Transaction,
+  now: Date,
+  userId: string,
+  form: Questionnaire,
+): Promise<OwnedCar> {
   if (form.ownedCarId) return readOwnedCar(tx, userId, form.ownedCarId);
   const owned = form.vin ? await listOwnedCars(tx, userId) : [];
   const known = owned.find(car => car.vin === form.vin);
@@ -39,7 +44,9 @@ async function closeEarlierRequest(tx: Transaction, ownedCarId: string): Promise
 /** The make and model come in their stored spelling. */
 export async function valueCar(
   tx: Transaction,
-now: Date, userId: string, form: Questionnaire
+  now: Date,
+  userId: string,
+  form: Questionnaire,
 ): Promise<SellRequest> {
   const { make, model, trim, year, mileageKm, owners, condition, accidents, vin } = form;
   const photos = [...new Set(form.photos)];

@@ -5,6 +5,7 @@ import { byId, id, pageOf, pageQuery } from '../values';
 import { vin } from '../vin';
 import { historyCheck } from './checks';
 import { historyFile, historyGap, historyReport, storedCheck } from './records';
+import { GAP_KINDS } from './values';
 
 export const MAX_AVTOCOD_BYTES = 10 * 1024 * 1024;
 
@@ -66,7 +67,7 @@ export const historyEndpoints = {
     path: '/staff/history-gaps',
     access: 'staff',
     summary: 'Unsold cars whose legal checks are missing or stale',
-    query: pageQuery.extend({ kind: z.enum(['missing', 'stale']).optional() }),
+    query: pageQuery.extend({ cursor: id.optional(), kind: z.enum(GAP_KINDS).optional() }),
     reply: pageOf(historyGap).extend({ total: z.int() }),
   }),
 };

@@ -68,3 +68,7 @@ export type NamedSource = (typeof NAMED_SOURCES)[number];
 export function isNamedSource(source: string): source is NamedSource {
   return (NAMED_SOURCES as readonly string[]).includes(source);
 }
+
+/** Why a car is on the staff's list to check. */
+export const GAP_KINDS = ['missing', 'stale'] as const;
+export type GapKind = (typeof GAP_KINDS)[number];

@@ -1,0 +1,44 @@
+import type { VinReport } from '@car-marketplace/contract/history/records';
+import { StyleSheet } from 'react-native';
+
+import { space } from '../../../theme';
+import { Badge, Row, Stack, Text } from '../../ui';
+import { dotted, useWording } from '../wording';
+import { Finding, Footnote } from './Finding';
+import { MileageChart } from './MileageChart';
+import { NewestFirst } from './NewestFirst';
+
+const READINGS_AT_FIRST = 3;
+const MAX_READINGS_AT_FIRST = 10;
+
+export function MileageFindings({ report: { mileage } }: { report: VinReport }) {
+  const { t, format, sourceNames } = useWording();
+  const { readings, verdict } = mileage;
+  const tone = verdict === 'rollback' ? 'error' : 'warning';
+  // The list reaches back to the reading before the first doubtful one, which shows the fall.
+  const firstDoubt = readings.findIndex(({ doubtful }) => doubtful);
+  const atFirst =
+    firstDoubt < 0 ? READINGS_AT_FIRST : Math.min(readings.length - firstDoubt + 1, MAX_READINGS_AT_FIRST);
+  if (readings.length === 0) return null;
+  return (
+    <>
+      <Stack gap="sm" style={styles.chart}>
+        <Text variant="small">{t(`history.mileage.explanations.${verdict}`)}</Text>
+        <MileageChart readings={readings} doubtInk={tone} />
+      </Stack>
+      <NewestFirst items={readings} atFirst={atFirst}>
+        {({ id, date, mileageKm, doubtful, sources }) => (
+          <Finding key={id}>
+            <Row spread wrap>
+              <Text variant="strong">{format.km(mileageKm)}</Text>
+              {doubtful && <Badge tone={tone} icon="rhombus" label={t('history.mileage.doubtful')} />}
+            </Row>
+            <Footnote>{dotted(format.date(date), sourceNames(sources))}</Footnote>
+          </Finding>
+        )}
+      </NewestFirst>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { paddingBottom: space.md } });

@@ -1,0 +1,41 @@
+import type { VinReport } from '@car-marketplace/contract/history/records';
+import { StyleSheet } from 'react-native';
+
+import { size, space, tones } from '../../../theme';
+import { Icon, Row, Text, Touchable } from '../../ui';
+import { STANDING_LOOKS, type Topic, TOPICS } from '../looks';
+import { summarise } from '../summaries';
+import { useWording } from '../wording';
+
+interface TopicLinksProps {
+  report: VinReport;
+  onOpen: (topic: Topic) => void;
+}
+
+/** The report's contents: how each topic stands, and a way to jump to it. */
+export function TopicLinks({ report, onOpen }: TopicLinksProps) {
+  const words = useWording();
+  return (
+    <Row wrap gap="xs" style={styles.links}>
+      {TOPICS.map(topic => {
+        const { standing, text } = summarise(topic, report, words);
+        const { icon, tone } = STANDING_LOOKS[standing];
+        const title = words.t(`history.topics.${topic}`);
+        return (
+          <Touchable key={topic} aria-label={`${title}: ${text}`} style={styles.link} onPress={() => onOpen(topic)}>
+            <Icon name={icon} size={20} color={tones[tone].ink} />
+            <Text variant="label" style={styles.title}>
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { rowGap: 0, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  link: { flexDirection: 'row', flexGrow: 1, flexBasis: '45%', alignItems: 'center', gap: space.sm, minHeight: size.target },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import { historyPdfBlocks } from '../../history/pdf/blocks';
+import { kilometres } from '../../history/pdf/wording';
+import type { Download } from '../../platform/http/replies';
+import { renderPdf } from '../../platform/pdf/render';
+import type { Platform } from '../../platform/platform';
+import { rateLimited } from '../../platform/refusal';
+import { readCarHistory } from './reportCache';
+
+/** Guests share the drawing threads with loan contracts, which must never queue behind many. */
+const MAX_DRAWN_AT_ONCE = 8;
+
+async function drawReport(platform: Platform, carId: string): Promise<Download> {
+  const { car, report } = await readCarHistory(platform, carId);
+  const name = `${car.make} ${car.model}, ${car.year}`;
+  const bytes = await renderPdf({
+    title: `История автомобиля: ${name}`,
+    createdAt: new Date(report.asOf),
+    footer: [name, car.vin].filter(Boolean).join(' · '),
+    blocks: [
+      { kind: 'heading', level: 1, text: 'История автомобиля' },
+      { kind: 'paragraph', bold: true, size: 11, text: `${name}, ${kilometres(car.mileageKm)}` },
+      ...historyPdfBlocks(report),
+    ],
+  });
+  return { bytes, fileName: `history-${car.vin ?? car.id}.pdf` };
+}
+
+export function shareReports(platform: Platform): (carId: string) => Promise<Download> {
+  let drawing = 0;
+  return async carId => {
+    if (drawing >= MAX_DRAWN_AT_ONCE) throw rateLimited('Too many reports are being drawn', 2);
+    drawing++;
+    try {
+      return await drawReport(platform, carId);
+    } finally {
+      drawing--;
+    }
+  };
+}

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { space, themed } from '../../theme';
+import { factLine } from '../../utils/cars';
 import { IconDisc, Row, Text } from '../ui';
 import { describeEvent } from './describeEvent';
-import { dotted, useWording } from './wording';
+import { useWording } from './wording';
 
 interface EventRowProps {
   event: HistoryEvent;
@@ -26,7 +27,7 @@ export function EventRow({ event, continues, badge }: EventRowProps) {
       </View>
       <View style={[styles.texts, continues && styles.spaced]}>
         <Text variant="caption" color="secondary">
-          {dotted(words.day(event.date), words.sourceNames(event.sources))}
+          {factLine(words.day(event.date), words.sourceNames(event.sources))}
         </Text>
         <Row wrap>
           <Text variant="strong" style={styles.title}>

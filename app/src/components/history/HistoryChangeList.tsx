@@ -17,7 +17,10 @@ export function HistoryChangeList({ changes }: { changes: readonly HistoryChange
             event={event}
             continues={position < changes.length - 1}
             badge={
-              <Badge tone={change === 'removed' ? 'neutral' : 'accent'} label={t(`history.changes.${change}`)} />
+              <Badge
+                tone={change === 'removed' ? 'neutral' : 'accent'}
+                label={t(`history.changes.${change}`)}
+              />
             }
           />
         ))}

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, space } from '../../theme';
+import { factLine } from '../../utils/cars';
 import { Icon, type IconName, Text, Touchable } from '../ui';
 import type { Standing } from './looks';
 import { StandingDisc } from './StandingDisc';
 import { checkedLine, type Summary } from './summaries';
-import { dotted, useWording } from './wording';
+import { useWording } from './wording';
 
 const INKS: Record<Standing, ColorName> = {
   good: 'text',
@@ -28,7 +29,10 @@ interface SummaryRowProps {
 export function SummaryRow({ icon, summary, title, withSources, onPress }: SummaryRowProps) {
   const words = useWording();
   const { standing, text, check } = summary;
-  const note = dotted(checkedLine(check, words), withSources && words.sourceNames(check.sources));
+  const note = factLine(
+    checkedLine(check, words),
+    withSources ? words.sourceNames(check.sources) : null,
+  );
   const content = (
     <>
       <StandingDisc icon={icon} standing={standing} />

@@ -31,5 +31,11 @@ export function VerdictBanner({ report }: { report: VinReport }) {
 
 const useStyles = themed(() => ({
   banner: { padding: space.lg },
-  seal: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+  seal: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+  },
 }));

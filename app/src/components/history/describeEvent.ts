@@ -1,8 +1,9 @@
 import { damagedPlaces } from '@car-marketplace/contract/history/damage';
 import type { HistoryEvent } from '@car-marketplace/contract/history/records';
 
+import { factLine } from '../../utils/cars';
 import { type Look, RISK_ICONS, severityTone, TOPIC_ICONS, USAGE_LOOKS } from './looks';
-import { dotted, type Wording } from './wording';
+import { type Wording } from './wording';
 
 export interface EventWords extends Look {
   title: string;
@@ -18,7 +19,7 @@ export function describeEvent(event: HistoryEvent, words: Wording): EventWords {
         icon: TOPIC_ICONS.accidents,
         tone: severityTone(event.severity),
         title: t('history.timeline.accident'),
-        detail: dotted(
+        detail: factLine(
           t(`history.accidents.severities.${event.severity}`),
           damagedPlaces(event.damageCodes)
             .map(place => t(`history.accidents.places.${place}`).toLowerCase())
@@ -42,7 +43,10 @@ export function describeEvent(event: HistoryEvent, words: Wording): EventWords {
       return {
         icon: TOPIC_ICONS.service,
         tone: 'accent',
-        title: dotted(t('history.timeline.service'), event.mileageKm !== null && format.km(event.mileageKm)),
+        title: factLine(
+          t('history.timeline.service'),
+          event.mileageKm === null ? null : format.km(event.mileageKm),
+        ),
         detail: event.work,
       };
     case 'mileage':
@@ -65,13 +69,13 @@ export function describeEvent(event: HistoryEvent, words: Wording): EventWords {
         icon: event.kind === 'company' ? 'domain' : TOPIC_ICONS.owners,
         tone: 'accent',
         title: t('history.timeline.owner'),
-        detail: dotted(t(`history.owners.kinds.${event.kind}`), until(event.to)),
+        detail: factLine(t(`history.owners.kinds.${event.kind}`), until(event.to)),
       };
     case 'usage':
       return {
         ...USAGE_LOOKS[event.kind],
         title: t(`history.usage.kinds.${event.kind}`),
-        detail: dotted(until(event.to)),
+        detail: factLine(until(event.to)),
       };
   }
 }

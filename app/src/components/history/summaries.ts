@@ -21,11 +21,17 @@ export function doubtOf({ state, stale }: SectionCheck) {
 /** For a section with nothing to show. "No records" is said only of a fresh, clear answer. */
 export function emptySummary(check: SectionCheck, { t }: Wording, clear: Standing): Summary {
   const doubt = doubtOf(check);
-  return { check, standing: doubt ? 'unknown' : clear, text: t(`history.states.${doubt ?? 'clear'}`) };
+  return {
+    check,
+    standing: doubt ? 'unknown' : clear,
+    text: t(`history.states.${doubt ?? 'clear'}`),
+  };
 }
 
 export function activeRiskTypes({ legalRisks }: VinReport): LegalRiskType[] {
-  return LEGAL_RISK_TYPES.filter(type => legalRisks.some(risk => risk.type === type && risk.active));
+  return LEGAL_RISK_TYPES.filter(type =>
+    legalRisks.some(risk => risk.type === type && risk.active),
+  );
 }
 
 function accidents(report: VinReport, words: Wording): Summary {
@@ -85,7 +91,11 @@ function mileage({ mileage: history, checks }: VinReport, words: Wording): Summa
 
 function owners({ owners: { length: count }, checks }: VinReport, words: Wording): Summary {
   if (count === 0) return emptySummary(checks.owners, words, 'plain');
-  return { check: checks.owners, standing: 'plain', text: words.t('history.owners.count', { count }) };
+  return {
+    check: checks.owners,
+    standing: 'plain',
+    text: words.t('history.owners.count', { count }),
+  };
 }
 
 function usage(report: VinReport, words: Wording): Summary {
@@ -98,9 +108,16 @@ function usage(report: VinReport, words: Wording): Summary {
   };
 }
 
-function service({ serviceRecords: { length: count }, checks }: VinReport, words: Wording): Summary {
+function service(
+  { serviceRecords: { length: count }, checks }: VinReport,
+  words: Wording,
+): Summary {
   if (count === 0) return emptySummary(checks.service, words, 'plain');
-  return { check: checks.service, standing: 'plain', text: words.t('history.service.count', { count }) };
+  return {
+    check: checks.service,
+    standing: 'plain',
+    text: words.t('history.service.count', { count }),
+  };
 }
 
 const SUMMARIES = { accidents, legal, mileage, owners, usage, service };

@@ -8,9 +8,12 @@ import type { Wording } from './wording';
 const DECIDING_SECTIONS = ['accidents', ...LEGAL_RISK_TYPES] as const;
 
 function concernPhrase(concern: HistoryConcern, report: VinReport, { t }: Wording): string {
-  if (concern === 'accident') return t('history.concerns.accident', { count: report.accidents.length });
+  if (concern === 'accident')
+    return t('history.concerns.accident', { count: report.accidents.length });
   if (concern !== 'mileage') return t(`history.concerns.${concern}`);
-  return t(`history.concerns.${report.mileage.verdict === 'rollback' ? 'rollback' : 'discrepancy'}`);
+  return t(
+    `history.concerns.${report.mileage.verdict === 'rollback' ? 'rollback' : 'discrepancy'}`,
+  );
 }
 
 export function verdictSentence(report: VinReport, words: Wording): string {

@@ -32,7 +32,8 @@ export function useWording() {
         : items.join(''),
 
     period: ({ from, to }: Period) => {
-      if (!from) return to ? t('history.period.until', { to: format.date(to) }) : t('history.undated');
+      if (!from)
+        return to ? t('history.period.until', { to: format.date(to) }) : t('history.undated');
       if (!to) return t('history.period.open', { from: format.date(from) });
       return t('history.period.closed', { from: format.month(from), to: format.month(to) });
     },
@@ -51,7 +52,3 @@ export function useWording() {
 }
 
 export type Wording = ReturnType<typeof useWording>;
-
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

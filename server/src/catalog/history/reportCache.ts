@@ -1,5 +1,5 @@
 import type { HistoryReport } from '@car-marketplace/contract/history/records';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
 import { historyChanged } from '../../history/events';
@@ -13,7 +13,10 @@ import { cars } from '../tables';
 const MAX_CACHED_BYTES = 24 * 1024 * 1024;
 
 export async function readCarHistory({ db, clock }: Platform, carId: string) {
-  const [row] = await db.select().from(cars).where(eq(cars.id, carId));
+  const [row] = await db
+    .select()
+    .from(cars)
+    .where(and(eq(cars.id, carId), eq(cars.listed, true)));
   const car = found(row, 'car');
   const report: HistoryReport = { carId: car.id, ...(await readReport(db, car, clock.now())) };
   return { car, report };

@@ -17,7 +17,10 @@ export function carHistoryRoutes(router: Router, platform: Platform): void {
   const reportJson = cacheReports(platform);
   const reportPdf = shareReports(platform);
 
-  router.handle(historyEndpoints.report, async ({ params }) => new SerialisedJson(await reportJson(params.id)));
+  router.handle(
+    historyEndpoints.report,
+    async ({ params }) => new SerialisedJson(await reportJson(params.id)),
+  );
   router.handle(historyEndpoints.reportPdf, ({ params }) => reportPdf(params.id));
   router.handle(historyEndpoints.gaps, ({ query }) => listHistoryGaps(platform, query));
 

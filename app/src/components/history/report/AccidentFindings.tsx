@@ -3,9 +3,10 @@ import type { Accident, VinReport } from '@car-marketplace/contract/history/reco
 import { StyleSheet } from 'react-native';
 
 import { space, tones } from '../../../theme';
+import { factLine } from '../../../utils/cars';
 import { Badge, Icon, Row, Stack, Text } from '../../ui';
 import { severityTone } from '../looks';
-import { dotted, useWording } from '../wording';
+import { useWording } from '../wording';
 import { DamageDrawing } from './DamageDrawing';
 import { Finding, Footnote } from './Finding';
 import { NewestFirst } from './NewestFirst';
@@ -48,7 +49,9 @@ function AccidentEntry({ accident }: { accident: Accident }) {
       {accident.severityDerived && severity !== 'unknown' && (
         <Footnote>{t('history.accidents.derived')}</Footnote>
       )}
-      <Footnote>{dotted(sources(accident.sources), number && t('history.number', { number }))}</Footnote>
+      <Footnote>
+        {factLine(sources(accident.sources), number && t('history.number', { number }))}
+      </Footnote>
     </Finding>
   );
 }

@@ -36,5 +36,13 @@ const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
 
 export function ChartLabel(props: TextProps) {
   const colors = useColors();
-  return <SvgText fontFamily={FONT_FAMILY} fontSize={11} textAnchor="middle" fill={colors.secondary} {...props} />;
+  return (
+    <SvgText
+      fontFamily={FONT_FAMILY}
+      fontSize={11}
+      textAnchor="middle"
+      fill={colors.secondary}
+      {...props}
+    />
+  );
 }

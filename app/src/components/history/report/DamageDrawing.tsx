@@ -1,4 +1,8 @@
-import { CAR_DRAWING, type CarLayer, carLayers } from '@car-marketplace/contract/history/carDrawing';
+import {
+  CAR_DRAWING,
+  type CarLayer,
+  carLayers,
+} from '@car-marketplace/contract/history/carDrawing';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
@@ -31,7 +35,13 @@ export function DamageDrawing({ damageCodes, ink, label }: DamageDrawingProps) {
       <Footnote>{t('history.accidents.front')}</Footnote>
       <Svg width={width * SCALE} height={height * SCALE} viewBox={`0 0 ${width} ${height}`}>
         {carLayers(damageCodes).map(({ role, d }) => (
-          <Path key={role + d} d={d} strokeLinecap="round" strokeLinejoin="round" {...paint[role]} />
+          <Path
+            key={role + d}
+            d={d}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+            {...paint[role]}
+          />
         ))}
       </Svg>
     </View>

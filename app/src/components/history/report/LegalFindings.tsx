@@ -3,10 +3,11 @@ import { LEGAL_RISK_TYPES, type LegalRiskType } from '@car-marketplace/contract/
 import { Fragment } from 'react';
 
 import { radius, space, themed } from '../../../theme';
+import { factLine } from '../../../utils/cars';
 import { Divider, Stack, Text } from '../../ui';
 import { RISK_ICONS } from '../looks';
 import { doubtOf, emptySummary, type Summary } from '../summaries';
-import { dotted, useWording, type Wording } from '../wording';
+import { useWording, type Wording } from '../wording';
 import { CheckResult } from './CheckResult';
 import { NewestFirst } from './NewestFirst';
 
@@ -16,7 +17,7 @@ export function riskFacts({ active, date, liftedOn, number }: LegalRisk, { t, fo
     : t(active ? 'history.legal.active' : 'history.legal.lifted');
   return {
     state,
-    origin: dotted(
+    origin: factLine(
       date ? t('history.legal.since', { date: format.date(date) }) : t('history.undated'),
       number && t('history.number', { number }),
     ),
@@ -30,10 +31,12 @@ function RiskEntry({ risk }: { risk: LegalRisk }) {
   return (
     <Stack accessible gap="xs" style={[styles.risk, risk.active && styles.active]}>
       <Text variant="label" color={risk.active ? 'error' : 'text'}>
-        {dotted(state, origin)}
+        {factLine(state, origin)}
       </Text>
       <Text variant="small">
-        {words.t(risk.active ? `history.legal.meanings.${risk.type}` : 'history.legal.liftedMeaning')}
+        {words.t(
+          risk.active ? `history.legal.meanings.${risk.type}` : 'history.legal.liftedMeaning',
+        )}
       </Text>
       <Text variant="caption" color="onMuted">
         {words.sources(risk.sources)}
@@ -50,7 +53,8 @@ function RisksOfType({ type, report }: { type: LegalRiskType; report: VinReport 
   const lifted = risks.filter(risk => !risk.active);
 
   function summary(): Summary {
-    if (active.length > 0) return { check, standing: 'danger', text: words.t('history.legal.active') };
+    if (active.length > 0)
+      return { check, standing: 'danger', text: words.t('history.legal.active') };
     if (lifted.length === 0 || doubtOf(check)) return emptySummary(check, words, 'good');
     const text = words.t('history.legal.liftedSummary', { count: lifted.length });
     return { check, standing: 'good', text };
@@ -58,7 +62,11 @@ function RisksOfType({ type, report }: { type: LegalRiskType; report: VinReport 
 
   return (
     <>
-      <CheckResult icon={RISK_ICONS[type]} title={words.t(`history.legal.types.${type}`)} summary={summary()} />
+      <CheckResult
+        icon={RISK_ICONS[type]}
+        title={words.t(`history.legal.types.${type}`)}
+        summary={summary()}
+      />
       {/* The active ones come first, and are never folded away. */}
       <NewestFirst items={[...lifted, ...active]} atFirst={active.length + 2}>
         {risk => <RiskEntry key={risk.id} risk={risk} />}
@@ -78,6 +86,11 @@ export function LegalFindings({ report }: { report: VinReport }) {
 }
 
 const useStyles = themed(colors => ({
-  risk: { marginBottom: space.md, padding: space.md, borderRadius: radius.field, backgroundColor: colors.muted },
+  risk: {
+    marginBottom: space.md,
+    padding: space.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.muted,
+  },
   active: { backgroundColor: colors.errorTint },
 }));

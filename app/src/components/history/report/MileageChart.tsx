@@ -28,12 +28,20 @@ function Plot({ readings, doubtInk, width }: MileageChartProps & { width: number
     <>
       <Path d={plot.grid} stroke={colors.border} />
       <Path d={plot.fill} fill={colors.accent} fillOpacity={0.1} />
-      <Path d={plot.line} fill="none" stroke={colors.accent} strokeWidth={2} strokeLinejoin="round" />
+      <Path
+        d={plot.line}
+        fill="none"
+        stroke={colors.accent}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
       <Path d={plot.dots} fill={colors.surface} stroke={colors.accent} strokeWidth={2} />
       <Path d={plot.doubts} fill={colors[doubtInk]} stroke={colors.surface} strokeWidth={1.5} />
       {plot.kmTicks.map(({ km, y }) => (
         <ChartLabel key={km} x={INSET.left - 8} y={y + 4} textAnchor="end">
-          {km > 0 ? t('history.mileage.thousands', { number: format.number(km / 1000) }) : format.km(0)}
+          {km > 0
+            ? t('history.mileage.thousands', { number: format.number(km / 1000) })
+            : format.km(0)}
         </ChartLabel>
       ))}
       {plot.yearTicks.map(({ year, x }) => (

@@ -2,8 +2,9 @@ import type { VinReport } from '@car-marketplace/contract/history/records';
 import { StyleSheet } from 'react-native';
 
 import { space } from '../../../theme';
+import { factLine } from '../../../utils/cars';
 import { Badge, Row, Stack, Text } from '../../ui';
-import { dotted, useWording } from '../wording';
+import { useWording } from '../wording';
 import { Finding, Footnote } from './Finding';
 import { MileageChart } from './MileageChart';
 import { NewestFirst } from './NewestFirst';
@@ -18,7 +19,9 @@ export function MileageFindings({ report: { mileage } }: { report: VinReport }) 
   // The list reaches back to the reading before the first doubtful one, which shows the fall.
   const firstDoubt = readings.findIndex(({ doubtful }) => doubtful);
   const atFirst =
-    firstDoubt < 0 ? READINGS_AT_FIRST : Math.min(readings.length - firstDoubt + 1, MAX_READINGS_AT_FIRST);
+    firstDoubt < 0
+      ? READINGS_AT_FIRST
+      : Math.min(readings.length - firstDoubt + 1, MAX_READINGS_AT_FIRST);
   if (readings.length === 0) return null;
   return (
     <>
@@ -31,9 +34,11 @@ export function MileageFindings({ report: { mileage } }: { report: VinReport }) 
           <Finding key={id}>
             <Row spread wrap>
               <Text variant="strong">{format.km(mileageKm)}</Text>
-              {doubtful && <Badge tone={tone} icon="rhombus" label={t('history.mileage.doubtful')} />}
+              {doubtful && (
+                <Badge tone={tone} icon="rhombus" label={t('history.mileage.doubtful')} />
+              )}
             </Row>
-            <Footnote>{dotted(format.date(date), sourceNames(sources))}</Footnote>
+            <Footnote>{factLine(format.date(date), sourceNames(sources))}</Footnote>
           </Finding>
         )}
       </NewestFirst>

@@ -56,9 +56,21 @@ export function PeriodBar({ report: { owners, usage, asOf } }: { report: VinRepo
           const span = Math.max(3, time.at(to ?? asOf) * width - x - 2);
           return (
             <Fragment key={id}>
-              <Rect x={Math.min(x, width - span)} y={CAPTION} width={span} height={BAR} rx={6} fill={colors[fill]} />
+              <Rect
+                x={Math.min(x, width - span)}
+                y={CAPTION}
+                width={span}
+                height={BAR}
+                rx={6}
+                fill={colors[fill]}
+              />
               {isNumbered && span >= ROOM_FOR_NUMBER && (
-                <ChartLabel x={x + span / 2} y={CAPTION + 15} fontWeight="700" fill={colors.onPrimary}>
+                <ChartLabel
+                  x={x + span / 2}
+                  y={CAPTION + 15}
+                  fontWeight="700"
+                  fill={colors.onPrimary}
+                >
                   {position + 1}
                 </ChartLabel>
               )}

@@ -1,7 +1,12 @@
-import type { OwnerPeriod, UsagePeriod, VinReport } from '@car-marketplace/contract/history/records';
+import type {
+  OwnerPeriod,
+  UsagePeriod,
+  VinReport,
+} from '@car-marketplace/contract/history/records';
 
+import { factLine } from '../../../utils/cars';
 import { Row, Text } from '../../ui';
-import { dotted, useWording } from '../wording';
+import { useWording } from '../wording';
 import { Finding, Footnote } from './Finding';
 import { NewestFirst } from './NewestFirst';
 import { PeriodBar } from './PeriodBar';
@@ -22,7 +27,7 @@ function PeriodEntry({ period, title, text, today }: PeriodEntryProps) {
         <Text variant="label">{words.length(period, today)}</Text>
       </Row>
       <Text variant="small">{text}</Text>
-      <Footnote>{dotted(words.period(period), words.sourceNames(period.sources))}</Footnote>
+      <Footnote>{factLine(words.period(period), words.sourceNames(period.sources))}</Footnote>
     </Finding>
   );
 }

@@ -22,7 +22,12 @@ export function TopicLinks({ report, onOpen }: TopicLinksProps) {
         const { icon, tone } = STANDING_LOOKS[standing];
         const title = words.t(`history.topics.${topic}`);
         return (
-          <Touchable key={topic} aria-label={`${title}: ${text}`} style={styles.link} onPress={() => onOpen(topic)}>
+          <Touchable
+            key={topic}
+            aria-label={`${title}: ${text}`}
+            style={styles.link}
+            onPress={() => onOpen(topic)}
+          >
             <Icon name={icon} size={20} color={tones[tone].ink} />
             <Text variant="label" style={styles.title}>
               {title}
@@ -36,6 +41,13 @@ export function TopicLinks({ report, onOpen }: TopicLinksProps) {
 
 const styles = StyleSheet.create({
   links: { rowGap: 0, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  link: { flexDirection: 'row', flexGrow: 1, flexBasis: '45%', alignItems: 'center', gap: space.sm, minHeight: size.target },
+  link: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexBasis: '45%',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.target,
+  },
   title: { flexShrink: 1 },
 });

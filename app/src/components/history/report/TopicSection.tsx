@@ -29,11 +29,15 @@ export function TopicSection({ topic, report }: { topic: Topic; report: VinRepor
   return (
     <Section title={words.t(`history.topics.${topic}`)}>
       <Card padded={false} testID={`history-${topic}`} style={styles.card}>
-        {topic !== 'legal' && <CheckResult icon={TOPIC_ICONS[topic]} summary={summarise(topic, report, words)} />}
+        {topic !== 'legal' && (
+          <CheckResult icon={TOPIC_ICONS[topic]} summary={summarise(topic, report, words)} />
+        )}
         <Findings report={report} />
       </Card>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingHorizontal: space.lg, paddingVertical: space.xs } });
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

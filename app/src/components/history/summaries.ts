@@ -39,7 +39,7 @@ function accidents(report: VinReport, words: Wording): Summary {
   const count = report.accidents.length;
   if (count === 0) return emptySummary(check, words, 'good');
   const severities = report.accidents.map(({ severity }) => severity);
-  const worst = KNOWN_SEVERITIES.findLast(severity => severities.includes(severity));
+  const worst = KNOWN_SEVERITIES.filter(severity => severities.includes(severity)).at(-1);
   // An accident of unknown severity may be the worst one.
   if (!worst || (worst !== 'severe' && severities.includes('unknown'))) {
     return { check, standing: 'warning', text: words.t('history.accidents.count', { count }) };

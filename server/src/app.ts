@@ -6,6 +6,7 @@ import { authUpkeep } from './auth/upkeep';
 import { bookingRoutes } from './bookings/routes';
 import { bookingUpkeep } from './bookings/upkeep';
 import { Catalog } from './catalog/catalog';
+import { carHistoryRoutes } from './catalog/history/routes';
 import { catalogRoutes } from './catalog/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import { eraseGaragesWithAccounts, type SpellCar } from './garage/ownedCars';
@@ -54,6 +55,7 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   notificationRoutes(router, platform);
   keepInboxes(platform, hub);
   historyRoutes(router, platform);
+  carHistoryRoutes(router, platform);
   pictureRoutes(router);
   identityRoutes(router, platform, portal);
   identityUpkeep(platform);

@@ -30,6 +30,12 @@ export const screens: { [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> }
     header: false,
     load: async () => (await import('../screens/catalog/CarDetailsScreen')).CarDetailsScreen,
   },
+  HistoryReport: {
+    path: 'cars/:carId/history',
+    access: 'guest',
+    title: 'history.reportTitle',
+    load: async () => (await import('../screens/history/HistoryReportScreen')).HistoryReportScreen,
+  },
   EditProfile: {
     path: 'profile/edit',
     access: 'user',

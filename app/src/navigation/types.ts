@@ -12,6 +12,7 @@ export type TabRoutes = Record<'Sell' | 'Service' | 'Chat' | 'Profile', undefine
 export type ScreenRoutes = {
   SignIn: undefined;
   CarDetails: { carId: string };
+  HistoryReport: { carId: string; topic?: string };
   EditProfile: undefined;
   Staff: undefined;
   Stock: undefined;

@@ -5,6 +5,7 @@ import { useCityName } from '../../hooks/reference';
 import { useFormat, useT } from '../../i18n';
 import { radius, space, themed } from '../../theme';
 import { carTitle, factLine } from '../../utils/cars';
+import { HistoryBadge } from '../history/HistoryBadge';
 import { Card, Icon, Row, Skeleton, Stack, Text } from '../ui';
 import { CarPhoto } from './CarPhoto';
 import { StatusBadge } from './StatusBadge';
@@ -55,6 +56,7 @@ export function CarCard({ car, onOpen }: CarCardProps) {
           <Text variant="small" color="secondary">
             <Icon name="map-marker-outline" size={15} /> {cityName(car.city)}
           </Text>
+          <HistoryBadge verdict={car.historyVerdict} />
         </Row>
       </View>
       <StatusBadge car={car} style={styles.status} />

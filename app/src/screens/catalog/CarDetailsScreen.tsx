@@ -7,6 +7,7 @@ import { CarGallery, GALLERY_HEIGHT } from '../../components/catalog/CarGallery'
 import { CarHeadline } from '../../components/catalog/CarHeadline';
 import { CarSpecs } from '../../components/catalog/CarSpecs';
 import { DealershipSection } from '../../components/catalog/DealershipSection';
+import { HistoryBlock } from '../../components/history/HistoryBlock';
 import {
   CardsSkeleton,
   EmptyState,
@@ -68,6 +69,7 @@ function Details({ car }: { car: Car }) {
       <CarGallery car={car} />
       <Stack gap="xxl" style={styles.sections}>
         <CarHeadline car={car} />
+        <HistoryBlock carId={car.id} />
         <CarSpecs car={car} />
         <DealershipSection dealershipId={car.dealershipId} />
       </Stack>

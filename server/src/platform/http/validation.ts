@@ -4,13 +4,28 @@ import { Refusal } from '../refusal';
 
 const MAX_REPORTED_FIELDS = 20;
 
+type Problem = Pick<z.core.$ZodIssue, 'path' | 'message'>;
+
+/** Zod blames a whole union or object. The field at fault is in the branch that got furthest. */
+function pinpoint(issue: z.core.$ZodIssue): Problem[] {
+  const within = ({ path, message }: Problem) => ({ path: [...issue.path, ...path], message });
+  if (issue.code === 'unrecognized_keys') {
+    return issue.keys.map(key => within({ path: [key], message: issue.message }));
+  }
+  if (issue.code !== 'invalid_union') return [issue];
+  const furthest = issue.errors.find(branch => branch.some(({ path }) => path.length > 0));
+  return furthest?.flatMap(pinpoint).map(within) ?? [issue];
+}
+
 /** The value as its schema gives it, or 400 naming each wrong field. */
 export function validated<S extends z.ZodType>(schema: S, value: unknown): z.output<S> {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
 
   const fields: Record<string, string> = {};
-  for (const { path, message } of result.error.issues.slice(0, MAX_REPORTED_FIELDS)) {
+  for (const { path, message } of result.error.issues
+    .flatMap(pinpoint)
+    .slice(0, MAX_REPORTED_FIELDS)) {
     fields[path.join('.') || 'body'] ??= message;
   }
   const summary = Object.entries(fields).map(([field, problem]) => `${field}: ${problem}`);

@@ -9,7 +9,7 @@ import { radius, space, themed } from '../../theme';
 import { carTitle, picturesOf } from '../../utils/cars';
 import { Badge, IconButton, Photo, Row } from '../ui';
 
-export const GALLERY_HEIGHT = 280;
+const PHOTO_RATIO = 3 / 2;
 const MAX_DOTS = 8;
 /** A swipe must be this far sideways, so that the page can still scroll under a thumb. */
 const SWIPE_SLOP = 10;
@@ -35,14 +35,14 @@ export function CarGallery({ car }: { car: Car }) {
           pan.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP]);
           pan.config.touchAction = 'pan-y';
         }}
-        style={styles.gallery}
+        style={styles.fill}
         renderItem={({ item, index }) => (
           <Photo
             label={t('catalog.photo', { car: carTitle(car), number: index + 1, total })}
             source={imageSource(item)}
             preview={index === 0 ? imageSource(item, 'thumb') : undefined}
             fallback={imageSource(car.placeholder)}
-            style={styles.gallery}
+            style={styles.fill}
           />
         )}
       />
@@ -77,8 +77,13 @@ export function CarGallery({ car }: { car: Car }) {
   );
 }
 
+export function CarGallerySkeleton() {
+  return <View style={useStyles().gallery} />;
+}
+
 const useStyles = themed(colors => ({
-  gallery: { width: '100%', height: GALLERY_HEIGHT, backgroundColor: colors.muted },
+  gallery: { aspectRatio: PHOTO_RATIO, backgroundColor: colors.muted },
+  fill: { width: '100%', height: '100%' },
   controls: {
     position: 'absolute',
     right: space.md,

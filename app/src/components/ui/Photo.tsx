@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { themed } from '../../theme';
 
-interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit' | 'priority'> {
+interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit' | 'cachePolicy'> {
   source: ImageSource;
   /** Empty where the text beside it says the same. */
   label: string;

@@ -23,11 +23,14 @@ interface ScreenProps {
   /** Off for content that runs from edge to edge. */
   padded?: boolean;
   onRefresh?: () => Promise<unknown>;
+  /** Told how far the content has scrolled. */
+  onScroll?: (offset: number) => void;
   scrollRef?: Ref<ScrollView>;
 }
 
 export function Screen(props: ScreenProps) {
-  const { children, title, action, footer, scroll = true, padded = true, onRefresh } = props;
+  const { children, title, action, footer, scroll = true, padded = true } = props;
+  const { onRefresh, onScroll, scrollRef } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
@@ -53,7 +56,9 @@ export function Screen(props: ScreenProps) {
         )}
         {scroll ? (
           <ScrollView
-            ref={props.scrollRef}
+            ref={scrollRef}
+            onScroll={onScroll && (event => onScroll(event.nativeEvent.contentOffset.y))}
+            scrollEventThrottle={32}
             tabIndex={SCROLL_TAB_INDEX}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

@@ -1,48 +1,44 @@
 import type { Car } from '@car-marketplace/contract/catalog/records';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CarActionBar } from '../../components/catalog/CarActionBar';
-import { CarGallery, GALLERY_HEIGHT } from '../../components/catalog/CarGallery';
+import { CarGallery, CarGallerySkeleton } from '../../components/catalog/CarGallery';
 import { CarHeadline } from '../../components/catalog/CarHeadline';
 import { CarSpecs } from '../../components/catalog/CarSpecs';
+import { CarTopBar } from '../../components/catalog/CarTopBar';
 import { DealershipSection } from '../../components/catalog/DealershipSection';
 import { HistoryBlock } from '../../components/history/HistoryBlock';
-import {
-  CardsSkeleton,
-  EmptyState,
-  IconButton,
-  Loaded,
-  Screen,
-  Skeleton,
-  Stack,
-} from '../../components/ui';
+import { CardsSkeleton, EmptyState, Loaded, Screen, Stack } from '../../components/ui';
 import { useCar } from '../../hooks/catalog';
 import { useT } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { failedWith } from '../../services/failure';
 import { space, themed } from '../../theme';
+import { carTitle } from '../../utils/cars';
+
+const PAST_THE_PHOTOS = 150;
 
 export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'>) {
   const t = useT();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const car = useCar(route.params.carId);
+  const [scrolled, setScrolled] = useState(false);
   const gone = failedWith(car.error, 'not_found', 'invalid_input');
   const toCatalog = () => navigation.popTo('Tabs', { screen: 'Catalog' });
 
   return (
     <View style={[styles.page, { paddingTop: top }]}>
-      <IconButton
-        icon="arrow-left"
-        variant="overlay"
-        label={t('common.back')}
-        onPress={() => (navigation.canGoBack() ? navigation.goBack() : toCatalog())}
-        style={[styles.back, { marginTop: top }]}
+      <CarTopBar
+        title={scrolled && car.data ? carTitle(car.data) : undefined}
+        onBack={() => (navigation.canGoBack() ? navigation.goBack() : toCatalog())}
       />
       <Screen
         padded={false}
         onRefresh={car.refetch}
+        onScroll={offset => setScrolled(offset > PAST_THE_PHOTOS)}
         footer={car.data && !gone && <CarActionBar car={car.data} />}
       >
         {gone ? (
@@ -81,7 +77,7 @@ function DetailsSkeleton() {
   const styles = useStyles();
   return (
     <>
-      <Skeleton height={GALLERY_HEIGHT} style={styles.blankGallery} />
+      <CarGallerySkeleton />
       <Stack style={styles.sections}>
         <CardsSkeleton />
       </Stack>
@@ -91,7 +87,5 @@ function DetailsSkeleton() {
 
 const useStyles = themed(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
-  back: { position: 'absolute', top: space.md, left: space.md, zIndex: 1 },
   sections: { padding: space.gutter },
-  blankGallery: { borderRadius: 0 },
 }));

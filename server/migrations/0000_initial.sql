@@ -170,6 +170,59 @@ CREATE TABLE "lender_programmes" (
 	"active" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "loan_contracts" (
+	"number" text PRIMARY KEY NOT NULL,
+	"loan_id" uuid NOT NULL,
+	"sealed_pdf" "bytea" NOT NULL,
+	"terms" jsonb NOT NULL,
+	"history" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "loan_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "loan_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"loan_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"reason" text,
+	"staff_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "loan_applications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" integer GENERATED ALWAYS AS IDENTITY (sequence name "loan_applications_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"car_id" uuid NOT NULL,
+	"dealership_id" uuid NOT NULL,
+	"car" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"reason" text,
+	"sealed_dossier" "bytea",
+	"person_hash" text,
+	"answers" jsonb,
+	"previous_answers" jsonb,
+	"offers" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"nearest_terms" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"committed_rub" bigint DEFAULT 0 NOT NULL,
+	"selected_offer_id" uuid,
+	"contract" jsonb,
+	"contracts_made" integer DEFAULT 0 NOT NULL,
+	"code_hash" text,
+	"code_expires_at" timestamp (3) with time zone,
+	"code_resend_at" timestamp (3) with time zone,
+	"code_resends" integer DEFAULT 0 NOT NULL,
+	"sms_attempts" integer DEFAULT 0 NOT NULL,
+	"handover_status" text,
+	"handover_decided_at" timestamp (3) with time zone,
+	"handover_note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"lapses_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	"erased" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "loans_ended" CHECK ((status in ('signed', 'expired')) = (ended_at is not null)),
+	CONSTRAINT "loans_handover_follows_signing" CHECK ((status = 'signed') = (handover_status is not null)),
+	CONSTRAINT "loans_attempts" CHECK (sms_attempts <= 3)
+);
+--> statement-breakpoint
 CREATE TABLE "muted_topics" (
 	"user_id" uuid NOT NULL,
 	"topic" text NOT NULL,
@@ -248,6 +301,12 @@ ALTER TABLE "cars" ADD CONSTRAINT "cars_dealership_id_dealerships_id_fk" FOREIGN
 ALTER TABLE "owned_cars" ADD CONSTRAINT "owned_cars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_checks" ADD CONSTRAINT "history_checks_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_checks" ADD CONSTRAINT "history_checks_retracted_by_users_id_fk" FOREIGN KEY ("retracted_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loan_contracts" ADD CONSTRAINT "loan_contracts_loan_id_loan_applications_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loan_applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loan_events" ADD CONSTRAINT "loan_events_loan_id_loan_applications_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loan_applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loan_events" ADD CONSTRAINT "loan_events_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loan_applications" ADD CONSTRAINT "loan_applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loan_applications" ADD CONSTRAINT "loan_applications_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loan_applications" ADD CONSTRAINT "loan_applications_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "muted_topics" ADD CONSTRAINT "muted_topics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -266,6 +325,16 @@ CREATE INDEX "owned_cars_user_id_index" ON "owned_cars" USING btree ("user_id");
 CREATE INDEX "history_checks_vin_index" ON "history_checks" USING btree ("vin");--> statement-breakpoint
 CREATE UNIQUE INDEX "history_checks_once" ON "history_checks" USING btree ("vin","content_hash") WHERE "history_checks"."retracted_at" is null;--> statement-breakpoint
 CREATE INDEX "identity_sign_ins_user_id_index" ON "identity_sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "loan_contracts_loan_id_index" ON "loan_contracts" USING btree ("loan_id");--> statement-breakpoint
+CREATE INDEX "loan_events_loan_id_index" ON "loan_events" USING btree ("loan_id");--> statement-breakpoint
+CREATE INDEX "loan_applications_user_id_index" ON "loan_applications" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "loan_applications_person_hash_index" ON "loan_applications" USING btree ("person_hash");--> statement-breakpoint
+CREATE INDEX "loans_lapsing" ON "loan_applications" USING btree ("lapses_at") WHERE ended_at is null;--> statement-breakpoint
+CREATE INDEX "loans_to_erase" ON "loan_applications" USING btree ("ended_at") WHERE status = 'expired' and not erased;--> statement-breakpoint
+CREATE UNIQUE INDEX "loans_one_open_a_buyer_and_car" ON "loan_applications" USING btree ("car_id","user_id") WHERE ended_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "loans_one_handover_a_car" ON "loan_applications" USING btree ("car_id") WHERE handover_status = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "loans_one_handover_an_account" ON "loan_applications" USING btree ("user_id") WHERE handover_status = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "loans_one_handover_a_person" ON "loan_applications" USING btree ("person_hash") WHERE handover_status = 'pending';--> statement-breakpoint
 CREATE INDEX "pushes_user_id_created_at_index" ON "pushes" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "allowance_uses_bucket_freed_at_index" ON "allowance_uses" USING btree ("bucket","freed_at");--> statement-breakpoint

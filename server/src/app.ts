@@ -13,11 +13,13 @@ import { eraseGaragesWithAccounts, type SpellCar } from './garage/ownedCars';
 import { garageRoutes } from './garage/routes';
 import type { Portal } from './identity/portalClient';
 import { identityRoutes } from './identity/routes';
-import { identityUpkeep } from './identity/signIn';
+import { createIdentitySignIns, identityUpkeep } from './identity/signIn';
 import { pictureRoutes } from './pictures/routes';
 import { historyRoutes } from './history/routes';
 import { cacheActiveProgrammes } from './lenders/programmes';
 import { lenderRoutes } from './lenders/routes';
+import { loanRoutes } from './loans/routes';
+import { loanUpkeep } from './loans/upkeep';
 import { keepInboxes } from './notifications/inbox';
 import { notificationRoutes } from './notifications/routes';
 import { erasePhotosWithAccounts } from './photos/library';
@@ -61,6 +63,9 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   identityUpkeep(platform);
   const activeProgrammes = cacheActiveProgrammes(platform);
   lenderRoutes(router, platform, activeProgrammes);
+  const identitySignIns = createIdentitySignIns(platform, portal);
+  loanRoutes(router, platform, { catalog, activeProgrammes, identitySignIns });
+  loanUpkeep(platform);
 
   const spellCar: SpellCar = typed => catalog.speller().spellCar(typed);
   garageRoutes(router, platform, spellCar);

@@ -50,6 +50,16 @@ program
     await (await import('./commands/importHistory')).runImportHistory(paths, options);
   });
 
+program
+  .command('verify-contract')
+  .description("check a loan's evidence file; needs no server or database")
+  .argument('<file>')
+  .requiredOption('--key <public>', "a PEM file with the server's public key")
+  .option('--pdf <path>', 'also save the signed contract as this new file')
+  .action(async (path: string, options: { key: string; pdf?: string }) => {
+    await (await import('./commands/verifyContract')).verifyContract(path, options);
+  });
+
 const keys = program.command('keys').description('make and rotate the key file');
 keys.command('create <file>').description('make a new key file').action(createKeys);
 keys.command('add <file>').description('add an unused key and print its id').action(addKey);

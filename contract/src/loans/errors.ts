@@ -10,7 +10,6 @@ export const loanErrors = {
   identity_required: 409,
   /** Someone else passed the portal for this application before. */
   identity_mismatch: 409,
-  applicant_under_age: 409,
   consents_outdated: 409,
   /** Another loan was signed since the offers were made: submit again. */
   offers_outdated: 409,

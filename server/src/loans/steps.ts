@@ -1,0 +1,65 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+
+import { type CarRow, cars } from '../catalog/tables';
+import type { Transaction } from '../platform/database/types';
+import type { Caller } from '../platform/http/caller';
+import type { Platform } from '../platform/platform';
+import { found, Refusal } from '../platform/refusal';
+import { type Loan, loans } from './tables';
+import { asOf } from './transitions';
+
+/** The signed-in user behind a step, and where the request came from. */
+export interface Buyer extends Caller {
+  address: string;
+  device: string;
+}
+
+/** An application and its car, both locked. */
+export interface Step {
+  platform: Platform;
+  tx: Transaction;
+  now: Date;
+  loan: Loan;
+  car: CarRow;
+}
+
+/** Someone else's application is no different from one that does not exist. */
+export function ownedBy({ userId }: Caller, loanId: string): SQL | undefined {
+  return and(eq(loans.id, loanId), eq(loans.userId, userId));
+}
+
+export function signedLoan(loanId: string): SQL | undefined {
+  return and(eq(loans.id, loanId), eq(loans.status, 'signed'));
+}
+
+export async function readLoan({ db, clock }: Platform, which: SQL | undefined): Promise<Loan> {
+  const [loan] = await db.select().from(loans).where(which);
+  return asOf(found(loan, 'application'), clock.now());
+}
+
+/** A refusal that keeps what its step has written, such as a spent attempt. */
+export class LastingRefusal extends Refusal {}
+
+/** Runs one step in one transaction. The car is locked first, as by everything that changes it. */
+export async function takeStep<T>(
+  platform: Platform,
+  which: SQL | undefined,
+  work: (step: Step) => Promise<T>,
+): Promise<T> {
+  const outcome = await platform.transaction(async tx => {
+    const [locked] = await tx
+      .select({ car: cars, loan: loans })
+      .from(cars)
+      .innerJoin(loans, eq(loans.carId, cars.id))
+      .where(which)
+      .for('no key update', { of: [cars, loans] });
+    const { car, loan } = found(locked, 'application');
+    const now = platform.clock.now();
+    return work({ platform, tx, now, car, loan: asOf(loan, now) }).catch((error: unknown) => {
+      if (error instanceof LastingRefusal) return error;
+      throw error;
+    });
+  });
+  if (outcome instanceof LastingRefusal) throw outcome;
+  return outcome;
+}

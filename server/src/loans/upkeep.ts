@@ -1,0 +1,95 @@
+import { ERASE_AFTER_DAYS } from '@car-marketplace/contract/loans/limits';
+import { subHours } from 'date-fns';
+import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
+
+import { accountErased } from '../auth/events';
+import { carsChanged } from '../catalog/events';
+import { cars } from '../catalog/tables';
+import type { Transaction } from '../platform/database/types';
+import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
+import { expiryAfterChange } from './eligibility';
+import { AWAITS_ERASURE, IS_OPEN, loanContracts, loans } from './tables';
+import { expire, hasLapsed, type LoanChanges, recordLapse } from './transitions';
+
+const BATCH = 200;
+const SWEEP_SECONDS = 600;
+
+/** Offers go too, because a debt burden gives the income away. */
+const WITHOUT_PERSONAL_DATA = {
+  erased: true,
+  sealedDossier: null,
+  personHash: null,
+  answers: null,
+  previousAnswers: null,
+  offers: [],
+  nearestTerms: [],
+  committedRub: 0,
+  selectedOfferId: null,
+  contract: null,
+} satisfies LoanChanges;
+
+async function followCars(tx: Transaction, carIds: string[], now: Date): Promise<void> {
+  const open = await tx
+    .select({ loan: loans, car: cars })
+    .from(loans)
+    .innerJoin(cars, eq(cars.id, loans.carId))
+    .where(and(IS_OPEN, sql`${loans.carId} = any(${sql.param(carIds)}::uuid[])`))
+    .for('no key update', { of: loans });
+  for (const { loan, car } of open) {
+    const reason = expiryAfterChange(loan, car);
+    if (reason && !hasLapsed(loan, now)) await expire(tx, loan, reason, now);
+  }
+}
+
+async function eraseUnsigned(tx: Transaction, userId: string): Promise<void> {
+  const ofUser = eq(loans.userId, userId);
+  const own = await tx
+    .select({ handover: loans.handoverStatus })
+    .from(loans)
+    .where(ofUser)
+    .for('update');
+  if (own.some(({ handover }) => handover === 'pending')) {
+    throw new Refusal('account_in_use', 'A signed loan awaits its handover');
+  }
+  await tx.delete(loans).where(and(ofUser, ne(loans.status, 'signed')));
+}
+
+async function recordLapses(tx: Transaction, now: Date): Promise<number> {
+  const lapsed = await tx
+    .select()
+    .from(loans)
+    .where(and(IS_OPEN, lte(loans.lapsesAt, now)))
+    .limit(BATCH)
+    .for('no key update', { skipLocked: true });
+  for (const loan of lapsed) await recordLapse(tx, loan);
+  return lapsed.length;
+}
+
+async function eraseEnded(tx: Transaction, now: Date): Promise<number> {
+  const due = await tx
+    .select({ id: loans.id })
+    .from(loans)
+    .where(and(AWAITS_ERASURE, lte(loans.endedAt, subHours(now, ERASE_AFTER_DAYS * 24))))
+    .limit(BATCH)
+    .for('no key update', { skipLocked: true });
+  const ids = due.map(({ id }) => id);
+  await tx.update(loans).set(WITHOUT_PERSONAL_DATA).where(inArray(loans.id, ids));
+  await tx.delete(loanContracts).where(inArray(loanContracts.loanId, ids));
+  return ids.length;
+}
+
+/** Ends applications whose car has changed or whose time is up, and erases what is no longer needed. */
+export function loanUpkeep(platform: Platform): void {
+  const { events, sweeps, clock } = platform;
+  events.during(carsChanged, (tx, { carIds }) => followCars(tx, carIds, clock.now()));
+  events.during(accountErased, (tx, { userId }) => eraseUnsigned(tx, userId));
+
+  sweeps.every('end and erase old loan applications', SWEEP_SECONDS, async () => {
+    for (const batchOf of [recordLapses, eraseEnded]) {
+      let done;
+      do done = await platform.transaction(tx => batchOf(tx, clock.now()));
+      while (done === BATCH);
+    }
+  });
+}

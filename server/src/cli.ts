@@ -1,9 +1,11 @@
 #!/usr/bin/env node
-import { Command, InvalidArgumentError } from 'commander';
+import { Argument, Command, InvalidArgumentError } from 'commander';
 
 import { description, version } from '../../package.json';
 import type { ImportStockOptions } from './commands/importStock';
 import { addKey, createKeys, printPublicKey, useKey } from './commands/keys';
+import { LOADABLES, type Loadable } from './commands/loadables';
+import { Refusal } from './platform/refusal';
 import { SetupError } from './platform/setupError';
 
 const MAX_DEMO_CARS = 500_000;
@@ -60,6 +62,15 @@ program
     await (await import('./commands/verifyContract')).verifyContract(path, options);
   });
 
+program
+  .command('load')
+  .description('send a JSON file of the company’s own records to the running server')
+  .addArgument(new Argument('<kind>').choices(LOADABLES))
+  .argument('<file>')
+  .action(async (kind: Loadable, file: string) =>
+    (await import('./commands/load')).runLoad(kind, file),
+  );
+
 const keys = program.command('keys').description('make and rotate the key file');
 keys.command('create <file>').description('make a new key file').action(createKeys);
 keys.command('add <file>').description('add an unused key and print its id').action(addKey);
@@ -81,7 +92,10 @@ try {
   await program.parseAsync();
 } catch (error) {
   // A system error (a missing file, a port in use) names its own cause.
-  const isForUser = error instanceof SetupError || (error instanceof Error && 'syscall' in error);
+  const isForUser =
+    error instanceof SetupError ||
+    error instanceof Refusal ||
+    (error instanceof Error && 'syscall' in error);
   console.error(isForUser ? error.message : error);
   process.exit(1);
 }

@@ -1,0 +1,11 @@
+const entries = new Map();
+
+export const ACCESSIBLE = {};
+
+export const getGenericPassword = async ({ service }) => entries.get(service) ?? false;
+
+export const resetGenericPassword = async ({ service }) => entries.delete(service);
+
+export async function setGenericPassword(username, password, { service }) {
+  entries.set(service, { username, password });
+}

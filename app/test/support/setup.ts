@@ -1,0 +1,16 @@
+import { configure } from '@testing-library/react-native';
+import WebSocket from 'ws';
+
+import './network';
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+globalThis.WebSocket = WebSocket;
+
+// The first sight of a screen includes compiling it.
+configure({ asyncUtilTimeout: 30_000 });
+
+beforeEach(() => {
+  // Replies from a real server arrive when they will, not inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

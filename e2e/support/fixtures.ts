@@ -1,12 +1,19 @@
-import AxeBuilder from '@axe-core/playwright';
-import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import { createRequire } from 'node:module';
 
+import AxeBuilder from '@axe-core/playwright';
 import {
-  type Account,
-  DEMO_CODE,
-  type DemoServer,
-  startDemoServer,
-} from '../../app/test/support/demoServer';
+  test as base,
+  type BrowserContext,
+  type BrowserContextOptions,
+  expect,
+  type Page,
+} from '@playwright/test';
+
+import type { Account, DemoServer } from '../../app/test/support/demoServer';
+
+// The app's folder is CommonJS.
+const { DEMO_CODE, startDemoServer }: typeof import('../../app/test/support/demoServer') =
+  createRequire(import.meta.url)('../../app/test/support/demoServer');
 
 export { expect };
 
@@ -51,18 +58,19 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   ],
 
   async openApp({ browser, server }, use) {
-    const pages: Page[] = [];
+    const contexts: BrowserContext[] = [];
     const problems: string[] = [];
 
     await use(async ({ as, path = '', language = 'en', theme = 'light', ...options } = {}) => {
-      const page = await browser.newPage({
+      const context = await browser.newContext({
         locale: LOCALES[language],
         colorScheme: theme,
         ...options,
       });
-      pages.push(page);
-      page.context().on('weberror', thrown => problems.push(String(thrown.error().stack)));
-      await page.context().route(
+      contexts.push(context);
+      const page = await context.newPage();
+      context.on('weberror', thrown => problems.push(String(thrown.error().stack)));
+      await context.route(
         url => url.origin !== server.url,
         route => {
           problems.push(`A request to another host: ${route.request().url()}`);
@@ -74,7 +82,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       return page;
     });
 
-    await Promise.all(pages.map(page => page.close()));
+    await Promise.all(contexts.map(context => context.close()));
     expect(problems).toEqual([]);
   },
 });
@@ -88,7 +96,13 @@ export async function signInWith(page: Page, phone: string) {
 
 /** WCAG 2.2 AA, as far as axe can tell. It looks again while something is still fading in. */
 export async function expectAccessible(page: Page) {
-  const axe = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
+  const axe = new AxeBuilder({ page }).withTags([
+    'wcag2a',
+    'wcag2aa',
+    'wcag21a',
+    'wcag21aa',
+    'wcag22aa',
+  ]);
   await expect
     .poll(async () => {
       const { violations } = await axe.analyze();

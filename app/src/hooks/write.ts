@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { toast } from '../context/toasts';
-import { useErrorText } from '../i18n';
+import { useErrorText, useT } from '../i18n';
 import { CallFailure, isUnanswered } from '../services/failure';
 
 type Form<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError'>;
@@ -51,6 +51,7 @@ export function useWrite<Reply, Input = void>(
   send: (input: Input) => Promise<Reply>,
   options: WriteOptions<NoInfer<Reply>, NoInfer<Input>> & { refreshes?: readonly QueryKey[] } = {},
 ): Write<Input> {
+  const t = useT();
   const queryClient = useQueryClient();
   const errorText = useErrorText();
   const isRunning = useRef(false);
@@ -61,16 +62,20 @@ export function useWrite<Reply, Input = void>(
     onSuccess: (reply, input) => options.onSuccess?.(reply, input),
     onError(error, input) {
       if (options.fields?.(fieldProblems(error))) setShownByFields(error);
-      else if (!options.inline) toast(errorText(error), 'error');
+      else if (!options.inline) announce(error, input);
       options.onError?.(error, input);
     },
-    onSettled(_reply, error) {
+    onSettled() {
       isRunning.current = false;
-      // A refusal often means that the screen was out of date.
-      if (isUnanswered(error)) return;
+      // After a failure too: the screen may be out of date, or only the reply may have been lost.
       options.refreshes?.forEach(queryKey => void queryClient.invalidateQueries({ queryKey }));
     },
   });
+
+  function announce(error: Error, input: Input) {
+    const retry = { label: t('common.retry'), onPress: () => run(input) };
+    toast(errorText(error), 'error', isUnanswered(error) ? retry : undefined);
+  }
 
   function run(input: Input) {
     if (isRunning.current) return;

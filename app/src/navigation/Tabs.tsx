@@ -28,7 +28,7 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
-      {state.routes.map(({ key, name }, position) => {
+      {state.routes.map(({ key, name, params }, position) => {
         const selected = position === state.index;
         const ink = selected ? 'accent' : 'secondary';
         const title = descriptors[key]?.options.title;
@@ -42,7 +42,7 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
             onPress={() => {
               // Lists listen for this to scroll back to their top.
               navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-              navigation.navigate(name);
+              navigation.navigate(name, params);
             }}
           >
             <Icon name={TAB_ICONS[name as keyof TabRoutes]} size={24} color={ink} />

@@ -1,8 +1,11 @@
 import { nanoid } from 'nanoid/non-secure';
 
-import { isUnanswered } from './failure';
+import { failedWith, isUnanswered } from './failure';
 
-const unansweredWrites = new Map<string, { content: string; key: string }>();
+/** A write that is still in progress after this long died with its server, and must start anew. */
+const LONGEST_WRITE_MS = 2 * 60 * 1000;
+
+const unansweredWrites = new Map<string, { content: string; key: string; firstSentAt: number }>();
 
 /**
  * Sends a write under a new key, unless it repeats the last one to its target and that one went
@@ -14,12 +17,15 @@ export async function withIdempotencyKey<Reply>(
   send: (key: string) => Promise<Reply>,
 ): Promise<Reply> {
   const earlier = unansweredWrites.get(target);
-  const key = earlier?.content === content ? earlier.key : nanoid();
+  const write =
+    earlier?.content === content ? earlier : { content, key: nanoid(), firstSentAt: Date.now() };
   unansweredWrites.delete(target);
   try {
-    return await send(key);
+    return await send(write.key);
   } catch (error) {
-    if (isUnanswered(error)) unansweredWrites.set(target, { content, key });
+    const isStuck =
+      failedWith(error, 'request_in_progress') && Date.now() - write.firstSentAt > LONGEST_WRITE_MS;
+    if (isUnanswered(error) && !isStuck) unansweredWrites.set(target, write);
     throw error;
   }
 }

@@ -16,6 +16,8 @@ import { currentUserId, onUserChange } from './session';
  */
 export const keptOffline = { meta: { keptOffline: true }, gcTime: Infinity };
 
+export const SAVE_EVERY_MS = 1000;
+
 /** Raise it when a kept record changes shape, so that no screen meets the old one. */
 const FORMAT = 1;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -59,6 +61,7 @@ function serialize({ clientState, ...stamp }: PersistedClient): string {
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'offline-cache',
+  throttleTime: SAVE_EVERY_MS,
   serialize,
 });
 

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '../../src/App';
 import { currentToast } from '../../src/context/toasts';
 import { languagePreference } from '../../src/i18n';
 import { keychain } from '../../src/services/device/keychain';
+import { SAVE_EVERY_MS } from '../../src/services/offlineCache';
 import { type Account, DEMO_CODE, type DemoServer, startDemoServer } from './demoServer';
 import { network } from './network';
 
@@ -33,13 +34,13 @@ export async function openApp({ as, path }: { as?: Account; path?: string } = {}
   if (as) await keychain.write(JSON.stringify(as.session));
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `carmarketplace://${path}` : null);
   render(<App />);
-  await screen.findByRole('tab', { name: /Profile|Профиль/, includeHiddenElements: true });
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
 }
 
-/** Starts the app again with only what it stored. Its last changes are stored within a second. */
+/** Closes the app and starts it again with only what it stored. */
 export async function restartApp({ path }: { path?: string } = {}) {
+  await new Promise(resolve => setTimeout(resolve, SAVE_EVERY_MS * 1.2));
   screen.unmount();
-  await act(async () => {});
   await openApp({ path });
 }
 

@@ -3,12 +3,15 @@ import WebSocket from 'ws';
 
 import './network';
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 globalThis.WebSocket = WebSocket;
 
 // The first sight of a screen includes compiling it.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => {
   // Replies from a real server arrive when they will, not inside `act`.

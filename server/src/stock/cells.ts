@@ -1,6 +1,7 @@
 import { parseAmount } from '@car-marketplace/contract/amount';
 import { instant, isoDate } from '@car-marketplace/contract/values';
 import { normaliseVin } from '@car-marketplace/contract/vin';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { nameKey } from '../reference/words';
 import type { Field, RawCar } from './fields';
@@ -8,6 +9,7 @@ import { meaningOf, type Meanings } from './meanings';
 
 const MAX_CELL_LENGTH = 300;
 const QUOTED_LENGTH = 40;
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const NO_VALUE = /^(?:\p{Pd}*|#?n\/a|#?н\/д|null|none|nan|нет|нет данных|не указано?)$/iu;
 
 /** Why one car of a file is refused. */
@@ -28,7 +30,7 @@ export class Cells {
   }
 
   amount(field: Field): number | undefined {
-    return this.read(field, 'a number', parseAmount);
+    return this.read(field, 'a number', text => parseAmount(withoutExponent(text.normalize('NFKC'))));
   }
 
   year(): number | undefined {
@@ -39,21 +41,23 @@ export class Cells {
     return this.read('vin', 'a VIN or a frame number', normaliseVin);
   }
 
-  /** With slashes, the day cannot be told from the month, so that form is refused. */
+  /** In `03/04/2026` the day cannot be told from the month, so that form is refused. */
   date(field: Field): Date | undefined {
     return this.read(field, 'a date such as 2026-03-31 or 31.03.2026', text => {
       if (instant.safeParse(text).success) return new Date(text);
+      if (/^\d{5}$/.test(text)) return new Date(SPREADSHEET_EPOCH + Number(text) * millisecondsInDay);
       const day = text
         .replace(/[ T]\d\d?:\d\d(?::\d\d)?$/, '')
         .replace(/\b\d\b/g, '0$&')
-        .replace(/^(\d\d)\.(\d\d)\.(\d{4})$/, '$3-$2-$1');
+        .replace(/^(\d\d)\.(\d\d)\.(\d{4})$/, '$3-$2-$1')
+        .replace(/^(\d{4})[./](\d\d)[./](\d\d)$/, '$1-$2-$3');
       return isoDate.safeParse(day).success ? new Date(day) : null;
     });
   }
 
   choice<T extends string>(field: Field, meanings: Meanings<T>): T | undefined {
     const expected = `one of ${meanings.map(([value]) => value).join(', ')}`;
-    return this.read(field, expected, text => meaningOf(meanings, nameKey(text)));
+    return this.read(field, expected, text => meaningOf(meanings, nameKey(text).replace(/\.$/, '')));
   }
 
   private read<T>(field: Field, expected: string, parse: (text: string) => T | null | undefined) {
@@ -63,4 +67,11 @@ export class Cells {
     if (value != null) return value;
     throw new Rejection(`${field}: "${text.slice(0, QUOTED_LENGTH)}" is not ${expected}`);
   }
+}
+
+/** Only if every digit is there: a narrow column saves 2,074,000 as `2.07E+06`. */
+function withoutExponent(text: string): string {
+  const [, fraction, exponent] = /^\d[.,](\d+)E\+?(\d+)$/i.exec(text) ?? [];
+  const isExact = fraction !== undefined && fraction.length >= Number(exponent);
+  return isExact ? Number(text.replace(',', '.')).toFixed(2) : text;
 }

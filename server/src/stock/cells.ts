@@ -30,7 +30,9 @@ export class Cells {
   }
 
   amount(field: Field): number | undefined {
-    return this.read(field, 'a number', text => parseAmount(withoutExponent(text.normalize('NFKC'))));
+    return this.read(field, 'a number', text =>
+      parseAmount(withoutExponent(text.normalize('NFKC'))),
+    );
   }
 
   year(): number | undefined {
@@ -45,7 +47,8 @@ export class Cells {
   date(field: Field): Date | undefined {
     return this.read(field, 'a date such as 2026-03-31 or 31.03.2026', text => {
       if (instant.safeParse(text).success) return new Date(text);
-      if (/^\d{5}$/.test(text)) return new Date(SPREADSHEET_EPOCH + Number(text) * millisecondsInDay);
+      if (/^\d{5}$/.test(text))
+        return new Date(SPREADSHEET_EPOCH + Number(text) * millisecondsInDay);
       const day = text
         .replace(/[ T]\d\d?:\d\d(?::\d\d)?$/, '')
         .replace(/\b\d\b/g, '0$&')
@@ -57,7 +60,9 @@ export class Cells {
 
   choice<T extends string>(field: Field, meanings: Meanings<T>): T | undefined {
     const expected = `one of ${meanings.map(([value]) => value).join(', ')}`;
-    return this.read(field, expected, text => meaningOf(meanings, nameKey(text).replace(/\.$/, '')));
+    return this.read(field, expected, text =>
+      meaningOf(meanings, nameKey(text).replace(/\.$/, '')),
+    );
   }
 
   private read<T>(field: Field, expected: string, parse: (text: string) => T | null | undefined) {

@@ -20,7 +20,7 @@ import type { StockCar } from './stockCar';
 import { findDepartures, unlist } from './unlisting';
 
 /** A transaction for each batch, so that a buyer never waits long for a car's lock. */
-const BATCH = 500;
+const BATCH = 250;
 
 export const importProgressed = defineEvent<{ importId: string; share: number }>(
   'stock.progressed',

@@ -1,0 +1,39 @@
+import { isOpen } from '@car-marketplace/contract/loans/records';
+import { useNavigation } from '@react-navigation/native';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Financing } from '../../hooks/financing';
+import { useGate } from '../../hooks/gate';
+import { useLoanSummaries, useStartLoan } from '../../hooks/loans';
+import { useT } from '../../i18n';
+import { Button } from '../ui';
+
+interface ApplyButtonProps {
+  financing: Financing;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ApplyButton({ financing: { car, chosenTerms }, style }: ApplyButtonProps) {
+  const t = useT();
+  const navigation = useNavigation();
+  const gate = useGate();
+  const start = useStartLoan();
+  const own = useLoanSummaries().data?.filter(({ carId }) => carId === car.id) ?? [];
+  const signed = own.find(({ standing }) => standing === 'signed');
+
+  if (signed) {
+    const open = () => navigation.navigate('LoanDetails', { loanId: signed.id });
+    return <Button large label={t('loan.viewOwn')} onPress={open} style={style} />;
+  }
+  const invitation = own.some(isOpen) ? t('loan.resume') : t('loan.apply');
+  return (
+    <Button
+      large
+      label={car.loanBlock ? t(`loan.blocks.${car.loanBlock}`) : invitation}
+      disabled={car.loanBlock !== null}
+      busy={start.isPending}
+      onPress={() => gate(() => start.run({ carId: car.id, terms: chosenTerms }))}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { needsDebtWarning } from '@car-marketplace/contract/loans/limits';
+import type { LoanOffer } from '@car-marketplace/contract/loans/records';
+
+import { useFormat, useT } from '../../i18n';
+import { themed } from '../../theme';
+import { Badge, Button, Card, Divider, Row, Stack, Text } from '../ui';
+import { MonthlyPayment } from './MonthlyPayment';
+import { OfferCosts } from './OfferCosts';
+
+interface OfferCardProps {
+  offer: LoanOffer;
+  /** Leads the list, and so has the screen's main button. */
+  first: boolean;
+  cheapest: boolean;
+  lowestPayment: boolean;
+  acceptBy: string | null;
+  busy: boolean;
+  onSchedule: () => void;
+  onChoose: () => void;
+}
+
+export function OfferCard(props: OfferCardProps) {
+  const { offer, first, cheapest, lowestPayment, acceptBy, busy, onSchedule, onChoose } = props;
+  const t = useT();
+  const format = useFormat();
+  const styles = useStyles();
+  return (
+    <Card style={first && styles.first}>
+      {(cheapest || lowestPayment) && (
+        <Row wrap>
+          {cheapest && <Badge tone="success" icon="check" label={t('loan.offers.cheapest')} />}
+          {lowestPayment && (
+            <Badge tone="accent" icon="arrow-down" label={t('loan.offers.lowestPayment')} />
+          )}
+        </Row>
+      )}
+      <Stack gap="xs">
+        <Text role="heading" variant="strong">
+          {offer.bank}
+        </Text>
+        <MonthlyPayment rub={offer.monthlyRub} />
+      </Stack>
+      <Divider />
+      <OfferCosts offer={offer} />
+      {needsDebtWarning(offer) && (
+        <Badge
+          tone="warning"
+          icon="alert-outline"
+          label={t('loan.offers.burden', { share: format.percent(offer.debtBurdenPct) })}
+        />
+      )}
+      <Row wrap>
+        <Button
+          variant="neutral"
+          label={t('loan.offers.schedule')}
+          aria-label={`${t('loan.offers.schedule')}: ${offer.bank}`}
+          onPress={onSchedule}
+          style={styles.action}
+        />
+        <Button
+          variant={first ? 'primary' : 'secondary'}
+          label={t('loan.offers.choose')}
+          aria-label={`${t('loan.offers.choose')}: ${offer.bank}`}
+          busy={busy}
+          onPress={onChoose}
+          style={styles.action}
+        />
+      </Row>
+      {acceptBy && (
+        <Text variant="caption" color="secondary" centered>
+          {t('loan.acceptBy', { date: format.date(acceptBy) })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themed(colors => ({
+  first: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  action: { flexGrow: 1, flexBasis: 120 },
+}));

@@ -1,19 +1,22 @@
+import type { Car } from '@car-marketplace/contract/catalog/records';
 import { isOpen } from '@car-marketplace/contract/loans/records';
 import { useNavigation } from '@react-navigation/native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { Financing } from '../../hooks/financing';
 import { useGate } from '../../hooks/gate';
 import { useLoanSummaries, useStartLoan } from '../../hooks/loans';
 import { useT } from '../../i18n';
+import { type TypedTerms, validTerms } from '../../utils/loans';
 import { Button } from '../ui';
 
 interface ApplyButtonProps {
-  financing: Financing;
+  car: Car;
+  /** From the calculator, to carry into the form. */
+  chosen: TypedTerms | undefined;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ApplyButton({ financing: { car, chosenTerms }, style }: ApplyButtonProps) {
+export function ApplyButton({ car, chosen, style }: ApplyButtonProps) {
   const t = useT();
   const navigation = useNavigation();
   const gate = useGate();
@@ -32,7 +35,7 @@ export function ApplyButton({ financing: { car, chosenTerms }, style }: ApplyBut
       label={car.loanBlock ? t(`loan.blocks.${car.loanBlock}`) : invitation}
       disabled={car.loanBlock !== null}
       busy={start.isPending}
-      onPress={() => gate(() => start.run({ carId: car.id, terms: chosenTerms }))}
+      onPress={() => gate(() => start.run({ carId: car.id, terms: chosen && validTerms(chosen, car.priceRub) }))}
       style={style}
     />
   );

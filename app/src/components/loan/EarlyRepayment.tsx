@@ -19,6 +19,8 @@ export function EarlyRepayment({ offer }: { offer: QuotedOffer }) {
   });
   const moment = t('loan.months', { count: afterMonth });
   const saving = (kop: number) => t('loan.early.saves', { amount: format.kop(kop) });
+  const { monthsSaved } = shorterTerm;
+  const sooner = monthsSaved > 0 ? t('loan.early.sooner', { count: monthsSaved }) : t('loan.early.sameTerm');
   const clearsLoan = lowerPayment.monthlyRub === 0;
 
   return (
@@ -44,11 +46,7 @@ export function EarlyRepayment({ offer }: { offer: QuotedOffer }) {
         <Notice
           tone="success"
           icon="calendar-check-outline"
-          title={
-            clearsLoan
-              ? t('loan.early.cleared')
-              : t('loan.early.sooner', { count: shorterTerm.monthsSaved })
-          }
+          title={clearsLoan ? t('loan.early.cleared') : sooner}
           text={saving(shorterTerm.savedKop)}
         />
       )}

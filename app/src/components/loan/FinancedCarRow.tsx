@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n';
 import { imageSource } from '../../services/imageSources';
 import { radius } from '../../theme';
-import { carTitle } from '../../utils/cars';
+import { carTitle, factLine } from '../../utils/cars';
 import { Photo, Row, Stack, Text } from '../ui';
 
 /** The car as the application recorded it, which may outlive its listing. */
@@ -17,7 +17,7 @@ export function FinancedCarRow({ car, children }: { car: FinancedCar; children?:
       <Stack grow gap="xs">
         <Text variant="strong">{carTitle(car)}</Text>
         <Text variant="small" color="secondary">
-          {format.rub(car.priceRub)}
+          {factLine(car.year, format.rub(car.priceRub))}
         </Text>
         {children}
       </Stack>

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
 import { useApplicationForm } from '../../hooks/applicationForm';
-import { useQuote } from '../../hooks/financing';
+import { useQuote } from '../../hooks/quote';
 import { useConsentTexts, useLoanDraft, useSubmitLoan } from '../../hooks/loans';
 import { fieldsOf } from '../../hooks/write';
 import { useFormat, useT } from '../../i18n';

@@ -1,22 +1,34 @@
-import type { Financing } from '../../hooks/financing';
+import type { Car } from '@car-marketplace/contract/catalog/records';
+import { advertisedTerms } from '@car-marketplace/contract/loans/limits';
+
 import { useProgrammes } from '../../hooks/loans';
+import { useQuote } from '../../hooks/quote';
 import { useT } from '../../i18n';
+import type { TypedTerms } from '../../utils/loans';
 import { Card, Divider, Loaded, Section, Skeleton } from '../ui';
 import { Estimate } from './Estimate';
 import { TermsFields } from './TermsFields';
 
-export function LoanCalculator({ financing }: { financing: Financing }) {
+interface LoanCalculatorProps {
+  car: Car;
+  /** Undefined until the buyer sets terms of their own. */
+  chosen: TypedTerms | undefined;
+  onChange: (terms: TypedTerms) => void;
+}
+
+export function LoanCalculator({ car, chosen, onChange }: LoanCalculatorProps) {
   const t = useT();
   const programmes = useProgrammes();
-  const { car, terms, setTerms, quote } = financing;
+  const terms = chosen ?? advertisedTerms(car.priceRub);
+  const quote = useQuote(car, terms);
   if (car.loanBlock) return null;
   return (
     <Section title={t('loan.calculator')}>
       <Card>
-        <TermsFields priceRub={car.priceRub} terms={terms} onChange={setTerms} />
+        <TermsFields priceRub={car.priceRub} terms={terms} onChange={onChange} />
         <Divider />
         <Loaded query={programmes} skeleton={<Skeleton height={160} />}>
-          {() => <Estimate quote={quote} onChoose={setTerms} />}
+          {() => <Estimate quote={quote} onChoose={onChange} />}
         </Loaded>
       </Card>
     </Section>

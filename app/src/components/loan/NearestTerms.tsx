@@ -21,7 +21,7 @@ export function NearestTerms({ options, onChoose }: NearestTermsProps) {
           key={`${downPaymentRub} ${termMonths}`}
           icon="check"
           tone="success"
-          title={t('loan.decline.option', {
+          title={t('loan.downAndTerm', {
             down: format.rub(downPaymentRub),
             term: t('loan.months', { count: termMonths }),
           })}

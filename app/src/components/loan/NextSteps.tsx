@@ -1,22 +1,20 @@
 import type { LoanApplication, LoanOffer } from '@car-marketplace/contract/loans/records';
 
-import { useDealership } from '../../hooks/dealerships';
 import { useFormat, useT } from '../../i18n';
-import { dial } from '../../services/device/dialler';
+import { DealershipSection } from '../catalog/DealershipSection';
 import { ListRow, RowGroup, Section } from '../ui';
 
 /** For a signed loan whose car is still at the dealership. */
 export function NextSteps({ loan, offer }: { loan: LoanApplication; offer: LoanOffer }) {
   const t = useT();
   const format = useFormat();
-  const dealership = useDealership(loan.dealershipId);
   const toBring = [
     t('loan.next.passport'),
     loan.downPaymentRub && t('loan.next.downPayment', { amount: format.rub(loan.downPaymentRub) }),
     offer.requiredCostRub && t('loan.next.insurance', { amount: format.rub(offer.requiredCostRub) }),
   ];
   return (
-    <Section title={t('loan.next.title')}>
+<><Section title={t('loan.next.title')}>
       <RowGroup>
         <ListRow icon="numeric-1" title={t('loan.next.call')} subtitle={t('loan.next.callText')} />
         <ListRow
@@ -35,16 +33,6 @@ export function NextSteps({ loan, offer }: { loan: LoanApplication; offer: LoanO
           />
         )}
       </RowGroup>
-      {dealership && (
-        <RowGroup>
-          <ListRow
-            icon="phone-outline"
-            title={dealership.name}
-            subtitle={`${dealership.address}\n${dealership.phone}`}
-            onPress={() => dial(dealership.phone)}
-          />
-        </RowGroup>
-      )}
-    </Section>
+    </Section><DealershipSection dealershipId={loan.dealershipId} /></>
   );
 }

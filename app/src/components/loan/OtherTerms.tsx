@@ -3,7 +3,7 @@ import type { LoanApplication } from '@car-marketplace/contract/loans/records';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useQuote } from '../../hooks/financing';
+import { useQuote } from '../../hooks/quote';
 import { useResubmit } from '../../hooks/loans';
 import { useFormat, useT } from '../../i18n';
 import { type TypedTerms, validTerms } from '../../utils/loans';
@@ -66,7 +66,7 @@ export function OtherTerms({ loan, answers }: OtherTermsProps) {
         <ListRow
           icon="tune-variant"
           title={t('loan.offers.changeTerms')}
-          subtitle={t('loan.decline.option', {
+          subtitle={t('loan.downAndTerm', {
             down: format.rub(answers.downPaymentRub),
             term: t('loan.months', { count: answers.termMonths }),
           })}

@@ -10,9 +10,9 @@ import type { ScrollView } from 'react-native';
 import { useHistoryChanges, useSelectOffer } from '../../hooks/loans';
 import { useFormat, useT } from '../../i18n';
 import { selectedOffer } from '../../utils/loans';
+import { HistoryChangeList } from '../history/HistoryChangeList';
 import { Button, Card, Checkbox, Notice, Screen, Text } from '../ui';
 import { FinancedCarRow } from './FinancedCarRow';
-import { HistoryChanges } from './HistoryChanges';
 import { LoanDocuments } from './LoanDocuments';
 import { LoanFigures } from './LoanFigures';
 import { PendingHandoverNotice } from './PendingHandoverNotice';
@@ -71,7 +71,7 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
   return (
     <Screen footer={footer} scrollRef={scroll}>
       <StepHeading step="signing" text={needsRenewal ? undefined : t('loan.signing.text')} />
-      {changes.length > 0 && <HistoryChanges carId={loan.carId} changes={changes} />}
+      {changes.length > 0 && (<><Notice tone="warning" title={t('loan.signing.historyChanged')} text={t('loan.signing.historyChangedText')} /><HistoryChangeList changes={changes} /></>)}
       {contract.outdated && <Notice tone="warning" text={t('loan.errors.contract_outdated')} />}
       <PendingHandoverNotice />
       {contract.debtWarning && (

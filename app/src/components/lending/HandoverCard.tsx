@@ -1,0 +1,85 @@
+import type { HandoverCase } from '@car-marketplace/contract/loans/records';
+import { formatPhone } from '@car-marketplace/contract/phone';
+import { StyleSheet } from 'react-native';
+
+import { useDealership } from '../../hooks/dealerships';
+import { useDial } from '../../hooks/dial';
+import { useOpenSignedContract, useOpenSignedEvidence } from '../../hooks/lending';
+import { useFormat, useT } from '../../i18n';
+import { space } from '../../theme';
+import { FinancedCarRow } from '../loan/FinancedCarRow';
+import { Button, Card, Divider, LabelValue, Row, Stack, Text } from '../ui';
+
+interface HandoverCardProps {
+  handover: HandoverCase;
+  onComplete: () => void;
+  onCancel: () => void;
+}
+
+export function HandoverCard({ handover, onComplete, onCancel }: HandoverCardProps) {
+  const t = useT();
+  const format = useFormat();
+  const dial = useDial();
+  const openContract = useOpenSignedContract();
+  const openEvidence = useOpenSignedEvidence();
+  const { car, offer, buyerName, buyerPhone, signedAt, downPaymentRub } = handover;
+  const dealership = useDealership(handover.dealershipId).data;
+  const facts = {
+    [t('lending.handovers.signed')]: format.dateTime(signedAt),
+    [t('lending.handovers.dealership')]: dealership?.name,
+    [t('lending.handovers.contract')]: handover.contractNumber,
+    VIN: car.vin,
+    [t('lending.handovers.bank')]: offer.bank,
+    [t('loan.figures.amount')]: format.rub(offer.amountRub),
+    [t('loan.terms.downPayment')]: format.rub(downPaymentRub),
+    [t('loan.figures.insurance')]: offer.requiredCostRub > 0 && format.rub(offer.requiredCostRub),
+  };
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="subheading">
+        {buyerName}
+      </Text>
+      <FinancedCarRow car={car} />
+      <Stack gap="sm">
+        {Object.entries(facts).map(
+          ([label, value]) => !!value && <LabelValue key={label} label={label} value={value} />,
+        )}
+      </Stack>
+      <Button
+        variant="secondary"
+        icon="phone-outline"
+        label={t('lending.handovers.call', { phone: formatPhone(buyerPhone) })}
+        onPress={() => dial(buyerPhone)}
+      />
+      <Row wrap>
+        <Button
+          variant="neutral"
+          icon="file-document-outline"
+          label={t('lending.handovers.contract')}
+          busy={openContract.isPending}
+          onPress={() => openContract.run(handover)}
+          style={styles.half}
+        />
+        <Button
+          variant="neutral"
+          icon="certificate-outline"
+          label={t('lending.handovers.evidence')}
+          busy={openEvidence.isPending}
+          onPress={() => openEvidence.run(handover)}
+          style={styles.half}
+        />
+      </Row>
+      <Divider />
+      <Row wrap>
+        <Button variant="danger" label={t('lending.handovers.cancel')} onPress={onCancel} style={styles.half} />
+        <Button label={t('lending.handovers.complete')} onPress={onComplete} style={styles.half} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: space.lg },
+  half: { flexGrow: 1, flexBasis: 120 },
+});

@@ -1,5 +1,5 @@
 import type { HandoverCase } from '@car-marketplace/contract/loans/records';
-import { formatPhone } from '@car-marketplace/contract/phone';
+import { displayPhone } from '@car-marketplace/contract/phone';
 import { StyleSheet } from 'react-native';
 
 import { useDealership } from '../../hooks/dealerships';
@@ -49,7 +49,7 @@ export function HandoverCard({ handover, onComplete, onCancel }: HandoverCardPro
       <Button
         variant="secondary"
         icon="phone-outline"
-        label={t('lending.handovers.call', { phone: formatPhone(buyerPhone) })}
+        label={t('lending.handovers.call', { phone: displayPhone(buyerPhone) })}
         onPress={() => dial(buyerPhone)}
       />
       <Row wrap>

@@ -15,6 +15,7 @@ import { loanDraft, loanOnScreen } from '../services/loanDraft';
 import { loans } from '../services/loans';
 import { keptOffline } from '../services/offlineCache';
 import { carKeys } from './catalog';
+import { historyKeys } from './history';
 import { useWrite, type WriteOptions } from './write';
 
 export const loanKeys = {
@@ -68,7 +69,7 @@ export function useResumable(loanId: string): void {
   }, [loanId]);
 }
 
-type StepOptions<Input> = WriteOptions<LoanApplication, Input>;
+type StepOptions<Input = void> = WriteOptions<LoanApplication, Input>;
 
 /** A write that answers with the application, which is on screen at once. */
 function useLoanWrite<Input = void>(
@@ -125,13 +126,16 @@ export const useResubmit = (id: string, options?: StepOptions<ApplicationAnswers
 export const useSelectOffer = (id: string) =>
   useLoanWrite((offerId: string) => loans.select(id, offerId), { onSuccess: useGoOn() });
 
-export const useResendCode = (id: string, options: StepOptions<unknown>) =>
+export const useResendCode = (id: string, options: StepOptions) =>
   useLoanWrite(() => loans.resendCode(id), options);
 
 export const useSign = (id: string, options: StepOptions<SignatureForm>) =>
-  useLoanWrite((form: SignatureForm) => loans.sign(id, form), options, [carKeys.all]);
+  useLoanWrite((form: SignatureForm) => loans.sign(id, form), options, [
+    carKeys.all,
+    historyKeys.all,
+  ]);
 
-export const useWithdraw = (id: string, options: StepOptions<unknown>) =>
+export const useWithdraw = (id: string, options: StepOptions) =>
   useLoanWrite(() => loans.withdraw(id), options, [carKeys.all]);
 
 export const useOpenContract = (id: string) =>

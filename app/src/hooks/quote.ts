@@ -14,4 +14,3 @@ export function useQuote(car: PricedCar, typed: TypedTerms): Quote | null {
   const terms = validTerms(typed, car.priceRub);
   return programmes && terms ? quoteFor(programmes, requestFor(car, terms, new Date(now))) : null;
 }
-

@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CarSearchParams } from '../utils/carSearch';
+import type { EarlierStep } from '../utils/loans';
 
 export type TabRoutes = Record<'Sell' | 'Service' | 'Chat' | 'Profile', undefined> & {
   Catalog: CarSearchParams | undefined;
@@ -13,6 +14,14 @@ export type ScreenRoutes = {
   SignIn: undefined;
   CarDetails: { carId: string };
   HistoryReport: { carId: string; topic?: string };
+  Loan: { loanId: string };
+  LoanStep: { loanId: string; step: EarlierStep };
+  LoanSchedule: { loanId: string; offerId: string };
+  LoanDetails: { loanId: string };
+  Loans: undefined;
+  Handovers: undefined;
+  Programmes: undefined;
+  Programme: { slug: string } | undefined;
   EditProfile: undefined;
   Staff: undefined;
   Stock: undefined;

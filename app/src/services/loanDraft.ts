@@ -53,3 +53,8 @@ export const loanOnScreen = {
   note: (loanId: string) => void AsyncStorage.setItem(ON_SCREEN_KEY, loanId).catch(carryOn),
   forget: () => void AsyncStorage.removeItem(ON_SCREEN_KEY).catch(carryOn),
 };
+
+export function forgetLoanInProgress(): void {
+  loanOnScreen.forget();
+  void loanDraft.discard();
+}

@@ -5,6 +5,7 @@ import { schemePreference } from '../theme';
 import { account } from './account';
 import { watchConnectivity } from './connectivity';
 import { files } from './device/files';
+import { forgetLoanInProgress } from './loanDraft';
 import { maintainOfflineCache, restoreOfflineCache } from './offlineCache';
 import { currentUserId, onUserChange, restoreSession } from './session';
 import { socket } from './socket';
@@ -23,6 +24,7 @@ export async function startServices(queryClient: QueryClient): Promise<() => voi
     maintainOfflineCache(queryClient),
     socket.keepOpen(),
     onUserChange(() => files.discardOpened()),
+    onUserChange(previousId => previousId && forgetLoanInProgress()),
     () => queryClient.clear(),
   ];
   return () => stops.forEach(stop => stop());

@@ -1,22 +1,26 @@
 import type { Car } from '@car-marketplace/contract/catalog/records';
+import { StyleSheet } from 'react-native';
 
-import { useFormat, useT } from '../../i18n';
+import { useFormat } from '../../i18n';
+import type { TypedTerms } from '../../utils/loans';
+import { ApplyButton } from '../loan/ApplyButton';
+import { PaymentHint } from '../loan/PaymentHint';
 import { Row, Stack, Text } from '../ui';
 
 /** Pinned under the details: what the car costs, and what a buyer can do about it. */
-export function CarActionBar({ car }: { car: Car }) {
-  const t = useT();
+export function CarActionBar({ car, terms }: { car: Car; terms: TypedTerms | undefined }) {
   const format = useFormat();
   return (
     <Stack gap="sm">
       <Row spread wrap>
         <Text variant="subheading">{format.rub(car.priceRub)}</Text>
-        {car.fromMonthlyRub !== null && (
-          <Text variant="label" color="accent">
-            {t('catalog.fromMonthly', { amount: format.rub(car.fromMonthlyRub) })}
-          </Text>
-        )}
+        <PaymentHint car={car} chosen={terms} />
+      </Row>
+      <Row>
+        <ApplyButton car={car} chosen={terms} style={styles.action} />
       </Row>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ action: { flex: 1 } });

@@ -1,8 +1,7 @@
 import type { Dealership } from '@car-marketplace/contract/dealerships/records';
-import { Linking } from 'react-native';
 
-import { toast } from '../../context/toasts';
 import { useDealership } from '../../hooks/dealerships';
+import { useDial } from '../../hooks/dial';
 import { useCityName } from '../../hooks/reference';
 import { useT } from '../../i18n';
 import { CardsSkeleton, ListRow, Loaded, RowGroup, Section } from '../ui';
@@ -20,6 +19,7 @@ export function DealershipSection({ dealershipId }: { dealershipId: string }) {
 
 function DealershipRows({ dealership }: { dealership: Dealership }) {
   const t = useT();
+  const dial = useDial();
   const cityName = useCityName();
   const { name, city, address, phone, opensHour, closesHour } = dealership;
   return (
@@ -29,11 +29,7 @@ function DealershipRows({ dealership }: { dealership: Dealership }) {
         icon="phone-outline"
         title={phone}
         subtitle={t('catalog.openDaily', { opens: opensHour, closes: closesHour })}
-        onPress={() => {
-          Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
-            toast(t('catalog.cannotCall'), 'warning'),
-          );
-        }}
+        onPress={() => dial(phone)}
       />
     </RowGroup>
   );

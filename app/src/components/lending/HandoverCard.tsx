@@ -72,7 +72,12 @@ export function HandoverCard({ handover, onComplete, onCancel }: HandoverCardPro
       </Row>
       <Divider />
       <Row wrap>
-        <Button variant="danger" label={t('lending.handovers.cancel')} onPress={onCancel} style={styles.half} />
+        <Button
+          variant="danger"
+          label={t('lending.handovers.cancel')}
+          onPress={onCancel}
+          style={styles.half}
+        />
         <Button label={t('lending.handovers.complete')} onPress={onComplete} style={styles.half} />
       </Row>
     </Card>

@@ -31,7 +31,7 @@ export function CompleteHandover({ handover: { id, buyerName, car }, onClose }: 
 
   function openChecks(vin: string) {
     onClose();
-    navigation.navigate('HistoryFile', { vin });
+    navigation.navigate('HistoryReport', { carId: vin });
   }
 
   return (
@@ -61,7 +61,13 @@ export function CancelHandover({ handover, onClose }: DecisionProps) {
   });
   const send = form.handleSubmit(({ note }) => cancel.run(note));
   const footer = (
-    <Button large variant="danger" label={t('lending.handovers.cancel')} busy={cancel.isPending} onPress={send} />
+    <Button
+      large
+      variant="danger"
+      label={t('lending.handovers.cancel')}
+      busy={cancel.isPending}
+      onPress={send}
+    />
   );
   return (
     <Sheet visible title={handover.buyerName} footer={footer} onClose={onClose}>

@@ -5,7 +5,18 @@ import { type Control, useController } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { useFieldErrorText, useT } from '../../i18n';
-import { Card, Chip, Field, FormAmount, FormSwitch, FormText, Row, Section, Text, TextField } from '../ui';
+import {
+  Card,
+  Chip,
+  Field,
+  FormAmount,
+  FormSwitch,
+  FormText,
+  Row,
+  Section,
+  Text,
+  TextField,
+} from '../ui';
 
 interface FieldsProps {
   control: Control<z.input<typeof programmeForm>, unknown, ProgrammeForm>;
@@ -24,9 +35,16 @@ const WHOLE_LIMITS = [
 ] as const;
 
 /** Takes a point or a comma. Text that is no number becomes NaN, which the schema refuses. */
-function PercentField({ control, name, empty = null }: FieldsProps & { name: PercentName; empty?: 0 | null }) {
+function PercentField({
+  control,
+  name,
+  empty = null,
+}: FieldsProps & { name: PercentName; empty?: 0 | null }) {
   const t = useT();
-  const { field: { ref, value, onChange }, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const [typed, setTyped] = useState(String(value ?? ''));
   return (
     <TextField
@@ -100,7 +118,12 @@ export function ProgrammeFields({ control }: FieldsProps) {
           <PercentField control={control} name="minDownPaymentPct" />
           <PercentField control={control} name="maxDebtBurdenPct" />
           {WHOLE_LIMITS.map(name => (
-            <FormAmount key={name} control={control} name={name} label={t(`lending.programmes.${name}`)} />
+            <FormAmount
+              key={name}
+              control={control}
+              name={name}
+              label={t(`lending.programmes.${name}`)}
+            />
           ))}
           <EmploymentsField control={control} />
         </Card>

@@ -35,7 +35,9 @@ export function ApplyButton({ car, chosen, style }: ApplyButtonProps) {
       label={car.loanBlock ? t(`loan.blocks.${car.loanBlock}`) : invitation}
       disabled={car.loanBlock !== null}
       busy={start.isPending}
-      onPress={() => gate(() => start.run({ carId: car.id, terms: chosen && validTerms(chosen, car.priceRub) }))}
+      onPress={() =>
+        gate(() => start.run({ carId: car.id, terms: chosen && validTerms(chosen, car.priceRub) }))
+      }
       style={style}
     />
   );

@@ -20,12 +20,18 @@ export function EarlyRepayment({ offer }: { offer: QuotedOffer }) {
   const moment = t('loan.months', { count: afterMonth });
   const saving = (kop: number) => t('loan.early.saves', { amount: format.kop(kop) });
   const { monthsSaved } = shorterTerm;
-  const sooner = monthsSaved > 0 ? t('loan.early.sooner', { count: monthsSaved }) : t('loan.early.sameTerm');
+  const sooner =
+    monthsSaved > 0 ? t('loan.early.sooner', { count: monthsSaved }) : t('loan.early.sameTerm');
   const clearsLoan = lowerPayment.monthlyRub === 0;
 
   return (
     <Card>
-      <AmountField label={t('loan.early.extra')} suffix="₽" value={extraRub} onChange={setExtraRub} />
+      <AmountField
+        label={t('loan.early.extra')}
+        suffix="₽"
+        value={extraRub}
+        onChange={setExtraRub}
+      />
       <View>
         <LabelValue label={t('loan.early.after')} value={moment} />
         <Slider

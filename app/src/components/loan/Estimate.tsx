@@ -36,7 +36,10 @@ export function Estimate({ quote, onChoose }: EstimateProps) {
       <LabelValue label={t('loan.figures.rate')} value={format.percent(cheapest.ratePct)} />
       <LabelValue label={t('loan.figures.psk')} value={costs.join(' – ')} />
       {cheapest.requiredCostRub > 0 && (
-        <LabelValue label={t('loan.figures.insurance')} value={format.rub(cheapest.requiredCostRub)} />
+        <LabelValue
+          label={t('loan.figures.insurance')}
+          value={format.rub(cheapest.requiredCostRub)}
+        />
       )}
       <Text variant="caption" color="secondary">
         {t('loan.estimate.assumptions', { count: items.length })}

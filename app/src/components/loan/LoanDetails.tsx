@@ -28,7 +28,10 @@ function StandingNotice({ loan }: { loan: LoanApplication }) {
   }
   return (
     loan.acceptBy && (
-      <Notice icon="clock-outline" text={t('loan.details.openUntil', { date: format.date(loan.acceptBy) })} />
+      <Notice
+        icon="clock-outline"
+        text={t('loan.details.openUntil', { date: format.date(loan.acceptBy) })}
+      />
     )
   );
 }

@@ -20,9 +20,15 @@ export function LoanFigures({ loan, offer }: { loan: LoanApplication; offer: Loa
       <Stack gap="sm">
         <LabelValue label={t('loan.figures.amount')} value={format.rub(offer.amountRub)} />
         <LabelValue label={t('loan.terms.downPayment')} value={format.rub(downPaymentRub ?? 0)} />
-        <LabelValue label={t('loan.terms.term')} value={t('loan.months', { count: offer.termMonths })} />
+        <LabelValue
+          label={t('loan.terms.term')}
+          value={t('loan.months', { count: offer.termMonths })}
+        />
         {contract && (
-          <LabelValue label={t('loan.figures.firstPayment')} value={format.date(contract.firstPaymentDate)} />
+          <LabelValue
+            label={t('loan.figures.firstPayment')}
+            value={format.date(contract.firstPaymentDate)}
+          />
         )}
       </Stack>
       <Divider />

@@ -11,28 +11,36 @@ export function NextSteps({ loan, offer }: { loan: LoanApplication; offer: LoanO
   const toBring = [
     t('loan.next.passport'),
     loan.downPaymentRub && t('loan.next.downPayment', { amount: format.rub(loan.downPaymentRub) }),
-    offer.requiredCostRub && t('loan.next.insurance', { amount: format.rub(offer.requiredCostRub) }),
+    offer.requiredCostRub &&
+      t('loan.next.insurance', { amount: format.rub(offer.requiredCostRub) }),
   ];
   return (
-<><Section title={t('loan.next.title')}>
-      <RowGroup>
-        <ListRow icon="numeric-1" title={t('loan.next.call')} subtitle={t('loan.next.callText')} />
-        <ListRow
-          icon="numeric-2"
-          title={t('loan.next.collect')}
-          subtitle={t('loan.next.bring', { things: toBring.filter(Boolean).join(', ') })}
-        />
-        {loan.contract && (
+    <>
+      <Section title={t('loan.next.title')}>
+        <RowGroup>
           <ListRow
-            icon="numeric-3"
-            title={t('loan.figures.firstPayment')}
-            subtitle={t('loan.next.paymentText', {
-              amount: format.rub(offer.monthlyRub),
-              date: format.date(loan.contract.firstPaymentDate),
-            })}
+            icon="numeric-1"
+            title={t('loan.next.call')}
+            subtitle={t('loan.next.callText')}
           />
-        )}
-      </RowGroup>
-    </Section><DealershipSection dealershipId={loan.dealershipId} /></>
+          <ListRow
+            icon="numeric-2"
+            title={t('loan.next.collect')}
+            subtitle={t('loan.next.bring', { things: toBring.filter(Boolean).join(', ') })}
+          />
+          {loan.contract && (
+            <ListRow
+              icon="numeric-3"
+              title={t('loan.figures.firstPayment')}
+              subtitle={t('loan.next.paymentText', {
+                amount: format.rub(offer.monthlyRub),
+                date: format.date(loan.contract.firstPaymentDate),
+              })}
+            />
+          )}
+        </RowGroup>
+      </Section>
+      <DealershipSection dealershipId={loan.dealershipId} />
+    </>
   );
 }

@@ -46,7 +46,9 @@ function Approved({ loan, answers }: DecisionProps) {
           lowestPayment={hasChoice && offer === lightest}
           acceptBy={loan.acceptBy}
           busy={select.isPending && offer.id === chosenId}
-          onSchedule={() => navigation.navigate('LoanSchedule', { loanId: loan.id, offerId: offer.id })}
+          onSchedule={() =>
+            navigation.navigate('LoanSchedule', { loanId: loan.id, offerId: offer.id })
+          }
           onChoose={() => choose(offer.id)}
         />
       ))}

@@ -21,7 +21,13 @@ function LegendRow({ color, ...figure }: { color: ColorName; label: string; valu
 }
 
 /** A bar for each payment: interest above, principal below. */
-export function PaymentChart({ offer, rows }: { offer: QuotedOffer; rows: readonly ScheduleRow[] }) {
+export function PaymentChart({
+  offer,
+  rows,
+}: {
+  offer: QuotedOffer;
+  rows: readonly ScheduleRow[];
+}) {
   const t = useT();
   const format = useFormat();
   const colors = useColors();
@@ -63,7 +69,13 @@ export function PaymentChart({ offer, rows }: { offer: QuotedOffer; rows: readon
 }
 
 const styles = StyleSheet.create({
-  plot: { flexDirection: 'row', gap: 1, height: 128, borderRadius: radius.field, overflow: 'hidden' },
+  plot: {
+    flexDirection: 'row',
+    gap: 1,
+    height: 128,
+    borderRadius: radius.field,
+    overflow: 'hidden',
+  },
   bar: { flex: 1, gap: 1 },
   swatch: { width: 10, height: 10, borderRadius: radius.pill },
 });

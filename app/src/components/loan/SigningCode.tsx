@@ -68,11 +68,11 @@ export function SigningCode({ loanId, code, ...signature }: SigningCodeProps) {
           onPress={() => resend.run()}
         />
       ) : (
-          <Text variant="small" color="secondary">
-            {code.resendsLeft > 0
-              ? t('auth.resendIn', { time: format.countdown(resendIn) })
-              : t('loan.errors.too_many_resends')}
-          </Text>
+        <Text variant="small" color="secondary">
+          {code.resendsLeft > 0
+            ? t('auth.resendIn', { time: format.countdown(resendIn) })
+            : t('loan.errors.too_many_resends')}
+        </Text>
       )}
     </Stack>
   );

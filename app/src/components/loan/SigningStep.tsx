@@ -71,7 +71,16 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
   return (
     <Screen footer={footer} scrollRef={scroll}>
       <StepHeading step="signing" text={needsRenewal ? undefined : t('loan.signing.text')} />
-      {changes.length > 0 && (<><Notice tone="warning" title={t('loan.signing.historyChanged')} text={t('loan.signing.historyChangedText')} /><HistoryChangeList changes={changes} /></>)}
+      {changes.length > 0 && (
+        <>
+          <Notice
+            tone="warning"
+            title={t('loan.signing.historyChanged')}
+            text={t('loan.signing.historyChangedText')}
+          />
+          <HistoryChangeList changes={changes} />
+        </>
+      )}
       {contract.outdated && <Notice tone="warning" text={t('loan.errors.contract_outdated')} />}
       <PendingHandoverNotice />
       {contract.debtWarning && (
@@ -110,6 +119,8 @@ export function SigningStep({ loan }: { loan: LoanApplication }) {
   // A new contract starts afresh: no digits, and no warning accepted in advance.
   return (
     offer &&
-    contract && <ContractToSign key={contract.sha256} loan={loan} offer={offer} contract={contract} />
+    contract && (
+      <ContractToSign key={contract.sha256} loan={loan} offer={offer} contract={contract} />
+    )
   );
 }

@@ -13,7 +13,8 @@ export const lending = {
     logged: 'The buyer sees when their documents are opened.',
     complete: 'Hand over',
     completeQuestion: 'Hand the car over?',
-    completeText: 'Check the passport of {{buyer}} and take the down payment first. The car becomes sold.',
+    completeText:
+      'Check the passport of {{buyer}} and take the down payment first. The car becomes sold.',
     completed: 'Handed over',
     cancel: 'Cancel loan',
     cancelText: 'The contract ends and the car goes back on sale. This cannot be undone.',

@@ -64,7 +64,10 @@ export const loan = {
     privateWindow: 'Private window',
     promises: {
       details: { title: 'What we receive', text: 'Your name, birth date, passport and INN' },
-      private: { title: 'Kept encrypted', text: 'Erased 30 days after an application ends unsigned' },
+      private: {
+        title: 'Kept encrypted',
+        text: 'Erased 30 days after an application ends unsigned',
+      },
       noCommitment: { title: 'No commitment yet', text: 'You see every cost before you sign' },
     },
     failures: {

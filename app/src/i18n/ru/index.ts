@@ -2,6 +2,8 @@ export { auth } from './auth';
 export { catalog } from './catalog';
 export { common } from './common';
 export { history } from './history';
+export { lending } from './lending';
+export { loan } from './loan';
 export { photos } from './photos';
 export { profile } from './profile';
 export { shell } from './shell';

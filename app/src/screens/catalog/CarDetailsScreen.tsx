@@ -1,5 +1,5 @@
 import type { Car } from '@car-marketplace/contract/catalog/records';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { CarSpecs } from '../../components/catalog/CarSpecs';
 import { CarTopBar } from '../../components/catalog/CarTopBar';
 import { DealershipSection } from '../../components/catalog/DealershipSection';
 import { HistoryBlock } from '../../components/history/HistoryBlock';
+import { LoanCalculator } from '../../components/loan/LoanCalculator';
 import { CardsSkeleton, EmptyState, Loaded, Screen, Stack } from '../../components/ui';
 import { useCar } from '../../hooks/catalog';
 import { useT } from '../../i18n';
@@ -17,6 +18,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { failedWith } from '../../services/failure';
 import { space, themed } from '../../theme';
 import { carTitle } from '../../utils/cars';
+import type { TypedTerms } from '../../utils/loans';
 
 const PAST_THE_PHOTOS = 150;
 
@@ -26,6 +28,7 @@ export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'
   const { top } = useSafeAreaInsets();
   const car = useCar(route.params.carId);
   const [scrolled, setScrolled] = useState(false);
+  const [terms, setTerms] = useState<TypedTerms>();
   const gone = failedWith(car.error, 'not_found', 'invalid_input');
   const toCatalog = () => navigation.popTo('Tabs', { screen: 'Catalog' });
 
@@ -39,7 +42,7 @@ export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'
         padded={false}
         onRefresh={car.refetch}
         onScroll={offset => setScrolled(offset > PAST_THE_PHOTOS)}
-        footer={car.data && !gone && <CarActionBar car={car.data} />}
+        footer={car.data && !gone && <CarActionBar car={car.data} terms={terms} />}
       >
         {gone ? (
           <EmptyState
@@ -50,7 +53,13 @@ export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'
           />
         ) : (
           <Loaded query={car} skeleton={<DetailsSkeleton />}>
-            {loaded => <Details key={loaded.id} car={loaded} />}
+            {loaded => (
+              <Details
+                key={loaded.id}
+                car={loaded}
+                calculator={<LoanCalculator car={loaded} chosen={terms} onChange={setTerms} />}
+              />
+            )}
           </Loaded>
         )}
       </Screen>
@@ -58,7 +67,7 @@ export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'
   );
 }
 
-function Details({ car }: { car: Car }) {
+function Details({ car, calculator }: { car: Car; calculator: ReactNode }) {
   const styles = useStyles();
   return (
     <>
@@ -66,6 +75,7 @@ function Details({ car }: { car: Car }) {
       <Stack gap="xxl" style={styles.sections}>
         <CarHeadline car={car} />
         <HistoryBlock carId={car.id} />
+        {calculator}
         <CarSpecs car={car} />
         <DealershipSection dealershipId={car.dealershipId} />
       </Stack>

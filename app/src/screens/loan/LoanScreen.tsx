@@ -15,7 +15,11 @@ export function LoanScreen({ route, navigation }: ScreenProps<'Loan'>) {
     const openDetails = () => navigation.navigate('LoanDetails', { loanId });
     navigation.setOptions({
       headerRight: () => (
-        <IconButton icon="information-outline" label={t('loan.details.title')} onPress={openDetails} />
+        <IconButton
+          icon="information-outline"
+          label={t('loan.details.title')}
+          onPress={openDetails}
+        />
       ),
     });
   }, [loanId, navigation, t]);

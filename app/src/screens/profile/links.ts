@@ -7,7 +7,9 @@ export const staffModeLink: ScreenLink = {
 };
 
 /** The user's own records. Guests do not see these. */
-export const recordLinks: ScreenLink[] = [];
+export const recordLinks: ScreenLink[] = [
+  { screen: 'Loans', icon: 'bank-outline', title: 'loan.list.title' },
+];
 
 /** Open to guests too. */
 export const helpLinks: ScreenLink[] = [];

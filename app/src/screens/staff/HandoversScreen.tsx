@@ -53,8 +53,12 @@ export function HandoversScreen() {
           />
         )}
       />
-      {completing && <CompleteHandover handover={completing} onClose={() => setCompleting(undefined)} />}
-      {cancelling && <CancelHandover handover={cancelling} onClose={() => setCancelling(undefined)} />}
+      {completing && (
+        <CompleteHandover handover={completing} onClose={() => setCompleting(undefined)} />
+      )}
+      {cancelling && (
+        <CancelHandover handover={cancelling} onClose={() => setCancelling(undefined)} />
+      )}
     </Screen>
   );
 }

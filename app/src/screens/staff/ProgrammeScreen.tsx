@@ -54,7 +54,10 @@ export function ProgrammeScreen({ route, navigation }: ScreenProps<'Programme'>)
   return (
     <LoadedScreen query={useAllProgrammes()}>
       {programmes => (
-        <Editor programme={programmes.find(({ slug }) => slug === route.params?.slug)} onSaved={leave} />
+        <Editor
+          programme={programmes.find(({ slug }) => slug === route.params?.slug)}
+          onSaved={leave}
+        />
       )}
     </LoadedScreen>
   );

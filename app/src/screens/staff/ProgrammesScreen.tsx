@@ -8,7 +8,12 @@ export function ProgrammesScreen({ navigation }: ScreenProps<'Programmes'>) {
   const format = useFormat();
   const query = useAllProgrammes();
   const footer = (
-    <Button large icon="plus" label={t('lending.programmes.add')} onPress={() => navigation.navigate('Programme')} />
+    <Button
+      large
+      icon="plus"
+      label={t('lending.programmes.add')}
+      onPress={() => navigation.navigate('Programme')}
+    />
   );
   return (
     <Screen footer={footer} onRefresh={query.refetch}>

@@ -10,7 +10,13 @@ export interface PrivateWebViewProps {
 }
 
 /** Keeps no cookies, so that whoever signs in next on this phone is asked who they are. */
-export function PrivateWebView({ url, label, onLoaded, onMessage, onFailure }: PrivateWebViewProps) {
+export function PrivateWebView({
+  url,
+  label,
+  onLoaded,
+  onMessage,
+  onFailure,
+}: PrivateWebViewProps) {
   return (
     <WebView
       incognito

@@ -5,10 +5,19 @@ import type { PrivateWebViewProps } from './PrivateWebView';
 /** A frame has no error event. Ours is of our own origin unless the browser put its error page in. */
 function hasFailed({ contentDocument }: HTMLIFrameElement): boolean {
   const [visit] = contentDocument?.defaultView?.performance.getEntriesByType('navigation') ?? [];
-  return !contentDocument || (visit && 'responseStatus' in visit ? Number(visit.responseStatus) : 0) >= 400;
+  return (
+    !contentDocument ||
+    (visit && 'responseStatus' in visit ? Number(visit.responseStatus) : 0) >= 400
+  );
 }
 
-export function PrivateWebView({ url, label, onLoaded, onMessage, onFailure }: PrivateWebViewProps) {
+export function PrivateWebView({
+  url,
+  label,
+  onLoaded,
+  onMessage,
+  onFailure,
+}: PrivateWebViewProps) {
   const frame = useRef<HTMLIFrameElement>(null);
   const hear = useEffectEvent(({ source, data }: MessageEvent<unknown>) => {
     if (source === frame.current?.contentWindow) onMessage(data);

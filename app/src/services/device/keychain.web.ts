@@ -1,10 +1,10 @@
-import type { keychain as phoneKeychain } from './keychain';
-
-const KEY = 'session';
+import type { keychainEntry as phoneEntry } from './keychain';
 
 /** Each tab is a device of its own: tabs that shared a rotating token would spend it twice. */
-export const keychain: typeof phoneKeychain = {
-  read: () => Promise.resolve().then(() => sessionStorage.getItem(KEY)),
-  write: secret => Promise.resolve().then(() => sessionStorage.setItem(KEY, secret)),
-  clear: () => Promise.resolve().then(() => sessionStorage.removeItem(KEY)),
-};
+export const keychainEntry: typeof phoneEntry = name => ({
+  read: () => Promise.resolve().then(() => sessionStorage.getItem(name)),
+  write: secret => Promise.resolve().then(() => sessionStorage.setItem(name, secret)),
+  clear: () => Promise.resolve().then(() => sessionStorage.removeItem(name)),
+});
+
+export const keychain = keychainEntry('session');

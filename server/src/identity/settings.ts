@@ -11,14 +11,18 @@ import { programSigner, rsaVerifier, type Verify } from './signing';
 
 const httpsUrl = z.url({ protocol: /^https$/, error: 'must be an https address' });
 
-const certificateFile = z.string().transform((path, context) => {
+function readCertificate(path: string): X509Certificate | null {
   try {
     return new X509Certificate(readFileSync(path.trim()));
   } catch {
-    context.addIssue(`${path} is not a readable certificate in PEM or DER`);
-    return z.NEVER;
+    return null;
   }
-});
+}
+
+const certificateFile = z
+  .string()
+  .transform(readCertificate)
+  .pipe(z.instanceof(X509Certificate, { error: 'must be a readable certificate in PEM or DER' }));
 
 const command = z
   .string()

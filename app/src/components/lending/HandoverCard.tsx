@@ -36,7 +36,7 @@ export function HandoverCard({ handover, onComplete, onCancel }: HandoverCardPro
   };
 
   return (
-    <Card style={styles.card}>
+    <Card testID={`handover-${handover.id}`} style={styles.card}>
       <Text role="heading" variant="subheading">
         {buyerName}
       </Text>

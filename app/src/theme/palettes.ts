@@ -47,7 +47,7 @@ const night: Palette = {
   success: '#34D399',
   warning: '#FBBF24',
   error: '#F87171',
-  accentTint: '#222550',
+  accentTint: '#242A5A',
   successTint: '#12332F',
   warningTint: '#372D18',
   errorTint: '#3B1F29',

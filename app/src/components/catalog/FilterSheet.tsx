@@ -1,4 +1,5 @@
 import type { CarFilters } from '@car-marketplace/contract/catalog/records';
+import { StyleSheet } from 'react-native';
 
 import { useCarOptions } from '../../hooks/carWords';
 import { useCarCount, useCarFacets } from '../../hooks/catalog';
@@ -100,8 +101,8 @@ function NameFilters({ filters, onChange }: FiltersProps) {
   return (
     <Card>
       {!facets.data && <ErrorNotice error={facets.error} />}
-      <Row top gap="md">
-        <Stack grow>
+      <Row top wrap gap="md">
+        <Stack style={styles.half}>
           <Select
             label={t('catalog.field.make')}
             options={withAny(
@@ -114,7 +115,7 @@ function NameFilters({ filters, onChange }: FiltersProps) {
             onChange={make => onChange({ ...filters, make, model: undefined })}
           />
         </Stack>
-        <Stack grow>
+        <Stack style={styles.half}>
           <Select
             label={t('catalog.field.model')}
             options={withAny(named(models, filters.model))}
@@ -152,11 +153,11 @@ function NumberFilters({ filters, onChange }: FiltersProps) {
   return (
     <Card>
       {RANGES.map(({ min, max, look }) => (
-        <Row key={min} top gap="md">
-          <Stack grow>
+        <Row key={min} top wrap gap="md">
+          <Stack style={styles.half}>
             <AmountField {...bind(min)} {...look} />
           </Stack>
-          <Stack grow>
+          <Stack style={styles.half}>
             <AmountField
               {...bind(max)}
               {...look}
@@ -193,3 +194,6 @@ function BuildFilters({ filters, onChange }: FiltersProps) {
     </Card>
   );
 }
+
+// Two to a line, or one where a narrow phone would cut a price short.
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 132 } });

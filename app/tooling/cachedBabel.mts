@@ -9,6 +9,10 @@ const require = createRequire(import.meta.url);
 
 const COMPILER = 'babel-plugin-react-compiler';
 const WORKLETS = 'react-native-worklets/plugin';
+const OPTIONS: Record<string, object> = {
+  // A browser has no second thread to send a worklet's source to.
+  [WORKLETS]: { omitNativeOnlyData: true, substituteWebPlatformChecks: true },
+};
 const VERSIONS = [COMPILER, 'react-native-worklets']
   .map(name => (require(`${name}/package.json`) as { version: string }).version)
   .join();
@@ -35,7 +39,7 @@ async function compile(file: string, code: string, plugins: string[]): Promise<s
     babelrc: false,
     configFile: false,
     parserOpts: { plugins: file.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-    plugins: plugins.map(name => [require.resolve(name), { disableSourceMaps: true }]),
+    plugins: plugins.map(name => [require.resolve(name), OPTIONS[name]]),
   });
   return result?.code ?? code;
 }
@@ -54,7 +58,7 @@ export function cachedBabel(cacheDir: string): Plugin {
         const plugins = pluginsFor(file, code);
         if (plugins.length === 0) return null;
         const key = createHash('sha256')
-          .update([VERSIONS, ...plugins, code].join())
+          .update(JSON.stringify([VERSIONS, OPTIONS, plugins, code]))
           .digest('hex');
         const cached = path.join(cacheDir, key);
         const compiled = await readFile(cached, 'utf8').catch(async () => {

@@ -27,6 +27,8 @@ body {
 
 * {
   scrollbar-width: thin;
+  /* Anchored to its footer, a list would leap over every page that it loads. */
+  overflow-anchor: none;
 }
 
 /* The box around a text field shows its focus. */

@@ -12,6 +12,8 @@ import { keptOffline } from '../services/offlineCache';
 import { activeFilters, type CarSearch } from '../utils/carSearch';
 
 const FRESH_MS = 60_000;
+/** The first page is small to arrive quickly; the rest are large to stay ahead of a fling. */
+const LATER_PAGE_SIZE = 50;
 
 export const carKeys = {
   all: ['cars'],
@@ -44,7 +46,10 @@ export function useCarSearch({ filters, sort }: CarSearch) {
     ...carPaging<Car>(),
     queryKey: [...carKeys.searches, filters, sort],
     queryFn: ({ pageParam, signal }) =>
-      catalog.search({ ...filters, sort, cursor: pageParam }, signal),
+      catalog.search(
+        { ...filters, sort, cursor: pageParam, limit: pageParam && LATER_PAGE_SIZE },
+        signal,
+      ),
     staleTime: FRESH_MS,
   });
 }

@@ -23,7 +23,8 @@ export const languagePreference = createPreference('language', ['system', 'en', 
 function chosenLanguage(): Language {
   const choice = languagePreference.get();
   if (choice !== 'system') return choice;
-  return new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('ru') ? 'ru' : 'en';
+  // Any formatter knows the device's locale, and this one loads no time zones at start.
+  return new Intl.NumberFormat().resolvedOptions().locale.startsWith('ru') ? 'ru' : 'en';
 }
 
 export const i18n = createInstance().use(initReactI18next);

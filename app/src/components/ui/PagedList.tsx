@@ -11,6 +11,7 @@ import { CardsSkeleton, Loading } from './Skeleton';
 import { Stack } from './Stack';
 import { Loaded } from './states';
 
+const SCREENS_AHEAD = 6;
 const NOT_SHIFTED = { disabled: true };
 
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
@@ -59,7 +60,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       onEndReached={() => {
         if (query.hasNextPage && !pageFailed) void query.fetchNextPage();
       }}
-      onEndReachedThreshold={3}
+      onEndReachedThreshold={SCREENS_AHEAD}
       maintainVisibleContentPosition={NOT_SHIFTED}
       refreshControl={usePullToRefresh(query.refetch)}
       keyboardShouldPersistTaps="handled"

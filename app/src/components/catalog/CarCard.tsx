@@ -69,7 +69,7 @@ export function CarCard({ car, onOpen }: CarCardProps) {
   );
 }
 
-export function CarCardSkeleton() {
+export function BlankCarCard() {
   const styles = useStyles();
   return (
     <Card padded={false}>

@@ -3,7 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 
-import { CarCard, CarCardSkeleton } from '../../components/catalog/CarCard';
+import { CarCard, BlankCarCard } from '../../components/catalog/CarCard';
 import { CatalogListHeader } from '../../components/catalog/CatalogListHeader';
 import { CatalogSearchBar } from '../../components/catalog/CatalogSearchBar';
 import { EmptyState, PagedList, Screen } from '../../components/ui';
@@ -38,8 +38,8 @@ export function CatalogScreen({ navigation, route }: TabProps<'Catalog'>) {
         header={<CatalogListHeader search={search} total={results.data?.total} onChange={show} />}
         skeleton={
           <>
-            <CarCardSkeleton />
-            <CarCardSkeleton />
+            <BlankCarCard />
+            <BlankCarCard />
           </>
         }
         empty={

@@ -161,7 +161,7 @@ export const historyFile = z.object({
   /** Null while the history has arrived and its car has not. */
   car: carHeading.nullable(),
   report: vinReport,
-  /** The latest entered first. */
+  /** In the order of entry. */
   entries: z.array(storedCheck),
 });
 export type HistoryFile = z.infer<typeof historyFile>;

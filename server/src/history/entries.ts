@@ -1,6 +1,6 @@
 import type { HistoryCheck } from '@car-marketplace/contract/history/checks';
 import type { StoredCheck } from '@car-marketplace/contract/history/records';
-import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/tables';
@@ -17,7 +17,7 @@ function nameOf(user: typeof users.$inferSelect | null): string | null {
   return user && (user.name ?? user.phone ?? user.id);
 }
 
-/** Checks as staff see them, retracted ones included, the latest entered first. */
+/** Checks as staff see them, retracted ones included, in the order of entry. */
 async function listEntries(db: Queryable, where: SQL | undefined): Promise<StoredCheck[]> {
   const rows = await db
     .select({ check: historyChecks, author, retractor })
@@ -25,7 +25,7 @@ async function listEntries(db: Queryable, where: SQL | undefined): Promise<Store
     .leftJoin(author, eq(author.id, historyChecks.enteredBy))
     .leftJoin(retractor, eq(retractor.id, historyChecks.retractedBy))
     .where(where)
-    .orderBy(desc(historyChecks.enteredAt), desc(historyChecks.checkedAt), historyChecks.id);
+    .orderBy(historyChecks.enteredAt, historyChecks.checkedAt, historyChecks.id);
   return rows.map(({ check, ...people }) => ({
     id: check.id,
     vin: check.vin,

@@ -35,7 +35,7 @@ export function describeEvent(event: HistoryEvent, words: Wording): EventWords {
         title: t(`history.legal.types.${event.type}`),
         detail: event.active
           ? `${t('history.legal.active')}. ${t(`history.legal.meanings.${event.type}`)}`
-          : t('history.legal.liftedMeaning'),
+          : t('history.legal.lifted'),
       };
     case 'lifted':
       return { icon: 'check', tone: 'success', title: t(`history.timeline.lifted.${event.risk}`) };

@@ -20,7 +20,7 @@ export const TOPICS = ['accidents', 'legal', 'mileage', 'owners', 'usage', 'serv
 export type Topic = (typeof TOPICS)[number];
 
 export const TOPIC_ICONS: Record<Topic, IconName> = {
-  accidents: 'car-emergency',
+  accidents: 'car-traction-control',
   legal: 'scale-balance',
   mileage: 'speedometer',
   owners: 'account-outline',

@@ -3,7 +3,11 @@ import type {
   UsagePeriod,
   VinReport,
 } from '@car-marketplace/contract/history/records';
-import { HISTORY_SECTIONS, LEGAL_FRESH_DAYS } from '@car-marketplace/contract/history/values';
+import {
+  HISTORY_SECTIONS,
+  type HistorySection,
+  LEGAL_FRESH_DAYS,
+} from '@car-marketplace/contract/history/values';
 
 import { INK, type PdfBlock, type PdfCell } from '../../platform/pdf/document';
 import { accidentBlocks, mileageChart } from './drawings';
@@ -41,14 +45,25 @@ function section(title: string, blocks: PdfBlock[]): PdfBlock[] {
   return blocks.length > 0 ? [{ kind: 'heading', level: 2, text: title }, ...blocks] : [];
 }
 
-function summary({ verdict, concerns, checks, vin, asOf }: VinReport): PdfBlock[] {
+function result(name: HistorySection, { checks, legalRisks }: VinReport): PdfCell {
+  const { state, stale } = checks[name];
+  const age = stale ? `; проверке больше ${LEGAL_FRESH_DAYS} дней` : '';
+  const risks = legalRisks.filter(({ type }) => type === name);
+  if (risks.some(({ active }) => active))
+    return { text: `Действует${age}`, bold: true, colour: INK.bad };
+  return (risks.length > 0 ? 'Действующих нет' : STATES[state]) + age;
+}
+
+function summary(report: VinReport): PdfBlock[] {
+  const { verdict, concerns, checks, vin, asOf } = report;
   const reasons = concerns.map(concern => CONCERNS[concern]).join(', ');
-  const sentence = `${VERDICTS[verdict]}.${reasons && ` Обратите внимание: ${reasons}.`}`;
-  const rows = HISTORY_SECTIONS.map(name => {
-    const { state, stale, checkedAt, sources } = checks[name];
-    const age = stale ? `; проверке больше ${LEGAL_FRESH_DAYS} дней` : '';
-    return [SECTIONS[name], STATES[state] + age, day(checkedAt), sourceNames(sources) || '—'];
-  });
+  const sentence = `${VERDICTS[verdict]}.${reasons && ` Найдено: ${reasons}.`}`;
+  const rows = HISTORY_SECTIONS.map(name => [
+    SECTIONS[name],
+    result(name, report),
+    day(checks[name].checkedAt),
+    sourceNames(checks[name].sources) || '—',
+  ]);
   return [
     { kind: 'paragraph', text: `VIN: ${vin ?? 'не указан'}. По состоянию на ${day(asOf)}.` },
     { kind: 'paragraph', text: sentence, bold: true, size: 11, colour: VERDICT_INK[verdict] },
@@ -58,7 +73,7 @@ function summary({ verdict, concerns, checks, vin, asOf }: VinReport): PdfBlock[
 
 function legalRisks(report: VinReport): PdfBlock[] {
   const rows = report.legalRisks.map(({ type, number, date, active, liftedOn, sources }) => [
-    number ? `${SECTIONS[type]} № ${number}` : SECTIONS[type],
+    number ? `${SECTIONS[type]} №\u00a0${number}` : SECTIONS[type],
     day(date),
     active
       ? { text: `Действует. ${RISK_MEANINGS[type]}`, colour: INK.bad }

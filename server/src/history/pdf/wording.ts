@@ -22,8 +22,8 @@ export const VERDICTS: Record<HistoryVerdict, string> = {
 };
 
 export const CONCERNS: Record<HistoryConcern, string> = {
-  accident: 'зарегистрировано ДТП',
-  mileage: 'пробег вызывает сомнения',
+  accident: 'ДТП',
+  mileage: 'сомнительный пробег',
   taxi: 'работа в такси',
   carsharing: 'работа в каршеринге',
 };
@@ -31,7 +31,7 @@ export const CONCERNS: Record<HistoryConcern, string> = {
 export const SECTIONS: Record<HistorySection, string> = {
   accidents: 'ДТП',
   pledge: 'Залог',
-  restriction: 'Ограничение регистрации',
+  restriction: 'Запрет регистрации',
   wanted: 'Розыск',
   service: 'Обслуживание',
   mileage: 'Записи о пробеге',
@@ -48,7 +48,7 @@ export const STATES: Record<SectionState, string> = {
 
 export const RISK_MEANINGS: Record<LegalRiskType, string> = {
   pledge: 'Кредитор может забрать автомобиль за чужой долг даже после покупки.',
-  restriction: 'Автомобиль не поставят на учёт, пока ограничение не снято.',
+  restriction: 'Автомобиль не поставят на учёт, пока запрет не снят.',
   wanted: 'Полиция может изъять автомобиль.',
 };
 

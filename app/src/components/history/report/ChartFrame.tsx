@@ -32,7 +32,9 @@ export function ChartFrame({ label, height, children }: ChartFrameProps) {
 }
 
 // A browser would draw the text of an SVG in its serif font.
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT_FAMILY = Platform.select({
+  web: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif',
+});
 
 export function ChartLabel(props: TextProps) {
   const colors = useColors();

@@ -7,39 +7,27 @@ import { factLine } from '../../../utils/cars';
 import { Divider, Stack, Text } from '../../ui';
 import { RISK_ICONS } from '../looks';
 import { doubtOf, emptySummary, type Summary } from '../summaries';
-import { useWording, type Wording } from '../wording';
+import { useWording } from '../wording';
 import { CheckResult } from './CheckResult';
 import { NewestFirst } from './NewestFirst';
 
-export function riskFacts({ active, date, liftedOn, number }: LegalRisk, { t, format }: Wording) {
-  const state = liftedOn
-    ? t('history.legal.liftedOn', { date: format.date(liftedOn) })
-    : t(active ? 'history.legal.active' : 'history.legal.lifted');
-  return {
-    state,
-    origin: factLine(
-      date ? t('history.legal.since', { date: format.date(date) }) : t('history.undated'),
-      number && t('history.number', { number }),
-    ),
-  };
-}
-
 function RiskEntry({ risk }: { risk: LegalRisk }) {
-  const words = useWording();
+  const { t, period, sources } = useWording();
   const styles = useStyles();
-  const { state, origin } = riskFacts(risk, words);
+  const { type, active, date, liftedOn, number } = risk;
   return (
-    <Stack accessible gap="xs" style={[styles.risk, risk.active && styles.active]}>
-      <Text variant="label" color={risk.active ? 'error' : 'text'}>
-        {factLine(state, origin)}
-      </Text>
-      <Text variant="small">
-        {words.t(
-          risk.active ? `history.legal.meanings.${risk.type}` : 'history.legal.liftedMeaning',
+    <Stack accessible gap="xs" style={[styles.risk, active && styles.active]}>
+      <Text variant="label" color={active ? 'error' : 'text'}>
+        {factLine(
+          t(active ? 'history.legal.active' : 'history.legal.lifted'),
+          period({ from: date, to: liftedOn }),
         )}
       </Text>
-      <Text variant="caption" color="onMuted">
-        {words.sources(risk.sources)}
+      <Text variant="small">
+        {t(active ? `history.legal.meanings.${type}` : 'history.legal.liftedMeaning')}
+      </Text>
+      <Text variant="caption" color="onMuted" style={styles.source}>
+        {factLine(sources(risk.sources), number && t('history.number', { number }))}
       </Text>
     </Stack>
   );
@@ -92,5 +80,6 @@ const useStyles = themed(colors => ({
     borderRadius: radius.field,
     backgroundColor: colors.muted,
   },
+  source: { fontWeight: '400' },
   active: { backgroundColor: colors.errorTint },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { size, space, tones } from '../../../theme';
 import { Icon, Row, Text, Touchable } from '../../ui';
-import { STANDING_LOOKS, type Topic, TOPICS } from '../looks';
+import { STANDING_LOOKS, type Topic, TOPIC_ICONS, TOPICS } from '../looks';
 import { summarise } from '../summaries';
 import { useWording } from '../wording';
 
@@ -28,7 +28,11 @@ export function TopicLinks({ report, onOpen }: TopicLinksProps) {
             style={styles.link}
             onPress={() => onOpen(topic)}
           >
-            <Icon name={icon} size={20} color={tones[tone].ink} />
+            <Icon
+              name={standing === 'plain' ? TOPIC_ICONS[topic] : icon}
+              size={20}
+              color={tones[tone].ink}
+            />
             <Text variant="label" style={styles.title}>
               {title}
             </Text>

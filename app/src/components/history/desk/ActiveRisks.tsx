@@ -1,0 +1,48 @@
+import type { LegalRisk } from '@car-marketplace/contract/history/records';
+import { useState } from 'react';
+
+import { useAddCheck } from '../../../hooks/history';
+import { factLine } from '../../../utils/cars';
+import { Button, Card, ConfirmDialog, Section, Text } from '../../ui';
+import { useWording } from '../wording';
+import { staffCheck } from './draft';
+
+function ActiveRisk({ vin, risk }: { vin: string; risk: LegalRisk }) {
+  const { t, day, sourceNames } = useWording();
+  const [isAsking, setAsking] = useState(false);
+  const lift = useAddCheck(vin, { inline: true, onSuccess: () => setAsking(false) });
+  const { type, date, number } = risk;
+  return (
+    <Card>
+      <Text variant="strong">{t(`history.legal.types.${type}`)}</Text>
+      <Text variant="small" color="secondary">
+        {factLine(day(date), number && t('history.number', { number }), sourceNames(risk.sources))}
+      </Text>
+      <Button variant="secondary" label={t('historyDesk.lift')} onPress={() => setAsking(true)} />
+      <ConfirmDialog
+        visible={isAsking}
+        title={t('historyDesk.liftQuestion')}
+        message={t('historyDesk.liftHint')}
+        confirmLabel={t('historyDesk.lift')}
+        busy={lift.isPending}
+        error={lift.error}
+        // The same number and date make it the same event, and the later check stands.
+        onConfirm={() => lift.run(staffCheck({ [type]: [{ active: false, date, number }] }))}
+        onCancel={() => setAsking(false)}
+      />
+    </Card>
+  );
+}
+
+export function ActiveRisks({ vin, risks }: { vin: string; risks: LegalRisk[] }) {
+  const { t } = useWording();
+  const active = risks.filter(risk => risk.active);
+  if (active.length === 0) return null;
+  return (
+    <Section title={t('historyDesk.activeRisks')}>
+      {active.map(risk => (
+        <ActiveRisk key={risk.id} vin={vin} risk={risk} />
+      ))}
+    </Section>
+  );
+}

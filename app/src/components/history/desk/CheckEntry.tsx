@@ -1,0 +1,93 @@
+import type { StoredCheck } from '@car-marketplace/contract/history/records';
+import {
+  HISTORY_SECTIONS,
+  type HistorySection,
+  isOwnSource,
+} from '@car-marketplace/contract/history/values';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useRetractCheck } from '../../../hooks/history';
+import { space } from '../../../theme';
+import { factLine } from '../../../utils/cars';
+import { Badge, Button, Card, ConfirmDialog, LabelValue, Stack, Text } from '../../ui';
+import { Footnote } from '../report/Finding';
+import { useWording, type Wording } from '../wording';
+
+/** A lone finding is spelled out, so that staff can tell which record to retract. */
+function answerText(answer: NonNullable<StoredCheck[HistorySection]>, words: Wording): string {
+  const { t, format } = words;
+  if (answer === 'unavailable') return t('history.states.unavailable');
+  const [finding] = answer;
+  if (!finding) return t('history.states.clear');
+  if (answer.length > 1) return t('history.service.count', { count: answer.length });
+  if ('from' in finding) return words.period({ from: finding.from, to: finding.to ?? null });
+  return factLine(
+    words.day(finding.date ?? null),
+    'active' in finding
+      ? t(finding.active ? 'history.legal.active' : 'history.legal.lifted')
+      : null,
+    'mileageKm' in finding && finding.mileageKm != null ? format.km(finding.mileageKm) : null,
+  );
+}
+
+export function CheckEntry({ entry }: { entry: StoredCheck }) {
+  const words = useWording();
+  const { t, format } = words;
+  const [isAsking, setAsking] = useState(false);
+  const retract = useRetractCheck({ inline: true, onSuccess: () => setAsking(false) });
+  const { enteredBy: name, retractedAt } = entry;
+  return (
+    <Card testID="history-entry" style={styles.entry}>
+      <Stack gap="xs">
+        <Text variant="strong">{words.sourceNames([entry.source])}</Text>
+        <Footnote>
+          {factLine(
+            t('history.checkedOn', { date: format.date(entry.checkedAt) }),
+            t(name ? 'historyDesk.enteredBy' : 'historyDesk.imported', {
+              name,
+              date: format.dateTime(entry.enteredAt),
+            }),
+          )}
+        </Footnote>
+      </Stack>
+      {HISTORY_SECTIONS.map(section => {
+        const answer = entry[section];
+        const label = t(`historyDesk.sections.${section}`);
+        return (
+          answer && <LabelValue key={section} label={label} value={answerText(answer, words)} />
+        );
+      })}
+      {retractedAt ? (
+        <Badge
+          icon="undo"
+          label={t('historyDesk.retracted', {
+            name: entry.retractedBy,
+            date: format.date(retractedAt),
+          })}
+        />
+      ) : (
+        isOwnSource(entry.source) && (
+          <Button
+            variant="danger"
+            label={t('historyDesk.retract')}
+            onPress={() => setAsking(true)}
+          />
+        )
+      )}
+      <ConfirmDialog
+        destructive
+        visible={isAsking}
+        title={t('historyDesk.retractQuestion')}
+        message={t('historyDesk.retractHint')}
+        confirmLabel={t('historyDesk.retract')}
+        busy={retract.isPending}
+        error={retract.error}
+        onConfirm={() => retract.run(entry)}
+        onCancel={() => setAsking(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ entry: { marginBottom: space.md } });

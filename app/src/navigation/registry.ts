@@ -84,6 +84,24 @@ export const screens: { [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> }
     title: 'lending.programmes.one',
     load: async () => (await import('../screens/staff/ProgrammeScreen')).ProgrammeScreen,
   },
+  HistoryDesk: {
+    path: 'staff/history',
+    access: 'staff',
+    title: 'historyDesk.title',
+    load: async () => (await import('../screens/history/HistoryDeskScreen')).HistoryDeskScreen,
+  },
+  HistoryFile: {
+    path: 'staff/history/:vin',
+    access: 'staff',
+    title: 'historyDesk.fileTitle',
+    load: async () => (await import('../screens/history/HistoryFileScreen')).HistoryFileScreen,
+  },
+  HistoryEntry: {
+    path: 'staff/history/:vin/new',
+    access: 'staff',
+    title: 'historyDesk.add',
+    load: async () => (await import('../screens/history/HistoryEntryScreen')).HistoryEntryScreen,
+  },
   EditProfile: {
     path: 'profile/edit',
     access: 'user',

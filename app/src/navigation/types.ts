@@ -14,6 +14,9 @@ export type ScreenRoutes = {
   SignIn: undefined;
   CarDetails: { carId: string };
   HistoryReport: { carId: string; topic?: string };
+  HistoryDesk: undefined;
+  HistoryFile: { vin: string };
+  HistoryEntry: { vin: string };
   Loan: { loanId: string };
   LoanStep: { loanId: string; step: EarlierStep };
   LoanSchedule: { loanId: string; offerId: string };

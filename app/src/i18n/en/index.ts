@@ -2,6 +2,7 @@ export { auth } from './auth';
 export { catalog } from './catalog';
 export { common } from './common';
 export { history } from './history';
+export { historyDesk } from './historyDesk';
 export { lending } from './lending';
 export { loan } from './loan';
 export { photos } from './photos';

@@ -13,6 +13,7 @@ import { HistoryBlock } from '../../components/history/HistoryBlock';
 import { LoanCalculator } from '../../components/loan/LoanCalculator';
 import { CardsSkeleton, EmptyState, Loaded, Screen, Stack } from '../../components/ui';
 import { useCar } from '../../hooks/catalog';
+import { useHistoryReport } from '../../hooks/history';
 import { useT } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { failedWith } from '../../services/failure';
@@ -29,6 +30,8 @@ export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'
   const car = useCar(route.params.carId);
   const [scrolled, setScrolled] = useState(false);
   const [terms, setTerms] = useState<TypedTerms>();
+  // Asked for beside the car, so that a link opens both in one round trip.
+  const history = useHistoryReport(route.params.carId);
   const gone = failedWith(car.error, 'not_found', 'invalid_input');
   const toCatalog = () => navigation.popTo('Tabs', { screen: 'Catalog' });
 
@@ -40,7 +43,7 @@ export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'
       />
       <Screen
         padded={false}
-        onRefresh={car.refetch}
+        onRefresh={() => Promise.all([car.refetch(), history.refetch()])}
         onScroll={offset => setScrolled(offset > PAST_THE_PHOTOS)}
         footer={car.data && !gone && <CarActionBar car={car.data} terms={terms} />}
       >

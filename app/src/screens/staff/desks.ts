@@ -13,6 +13,7 @@ export const queues: Queue[] = [
 ];
 
 export const deskLinks: ScreenLink[] = [
+  { screen: 'HistoryDesk', icon: 'shield-search', title: 'historyDesk.title' },
   { screen: 'Stock', icon: 'garage-variant', title: 'stock.title' },
   { screen: 'Programmes', icon: 'bank-outline', title: 'lending.programmes.title' },
 ];

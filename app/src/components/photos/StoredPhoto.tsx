@@ -30,7 +30,7 @@ function PrivatePhoto({ address, size, ...photo }: Omit<StoredPhotoProps, 'visib
   const colors = useColors();
   const image = usePrivateImage(address, size);
 
-  if (image.data) return <Photo {...photo} source={image.data} />;
+  if (image.data) return <Photo {...photo} source={image.data} cachePolicy="memory" />;
   return (
     <View style={[styles.waiting, photo.style]}>
       {image.isFetching ? (

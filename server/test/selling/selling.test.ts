@@ -35,9 +35,8 @@ describe('a valuation', () => {
       );
       await ok(staff.patch(`/staff/cars/${id}`, { status: 'sold' }));
     }
-    const client = await server.signIn();
     const typed = { ...ANSWERS, ...car, make: 'ваз', model: 'самоделка', accidents: true };
-    const value = () => ok(client.post('/sell-requests', typed));
+    const value = async () => ok((await server.signIn()).post('/sell-requests', typed));
 
     for (let sold = 0; sold < 4; sold++) await sellOne();
     expect(await value()).toMatchObject({ estimateMinRub: null, salesCount: 4 });

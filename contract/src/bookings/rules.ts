@@ -1,6 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { BookingStatus } from './records';
 
@@ -19,9 +20,13 @@ export function isTooLateToCancel(slotStart: Date, now: Date): boolean {
   return slotStart.getTime() - now.getTime() < CANCELLATION_NOTICE_HOURS * 60 * 60 * 1000;
 }
 
-/** The calendar day of a moment in a dealership's time zone. */
-export function dayIn(timeZone: string, moment: Date | number): string {
-  return formatISO(moment, { representation: 'date', in: tz(timeZone) });
+/** The calendar day of a moment in a dealership's time zone, or else the device's. */
+export function dayIn(timeZone: string | undefined, moment: Date | number): string {
+  return formatISO(moment, { representation: 'date', in: timeZone ? tz(timeZone) : undefined });
+}
+
+export function dayAfter(day: string): string {
+  return formatISO(addDays(parseISO(day), 1), { representation: 'date' });
 }
 
 export function bookableDays(timeZone: string, now: Date | number) {

@@ -1,0 +1,104 @@
+import { carWithYear, type OwnedCar } from '@car-marketplace/contract/garage/records';
+import {
+  CONDITIONS,
+  MAX_VALUATION_PHOTOS,
+  type questionnaire,
+} from '@car-marketplace/contract/selling/records';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { useOwnedCars } from '../../hooks/garage';
+import { useFieldErrorText, useT } from '../../i18n';
+import { factLine } from '../../utils/cars';
+import {
+  MakeAndModelFields,
+  MileageField,
+  TrimField,
+  VinField,
+  YearField,
+} from '../garage/carFields';
+import { PhotosField } from '../photos/PhotosField';
+import { FormAmount, FormChoice, Select } from '../ui';
+
+type Draft = z.input<typeof questionnaire>;
+
+export const BLANK_DRAFT = { make: '', model: '', trim: '', vin: '', photos: [], ownedCarId: null };
+
+export function CarStep() {
+  const t = useT();
+  const { control, reset } = useFormContext<Draft>();
+  const owned = useOwnedCars().data ?? [];
+  const ownedCarId = useWatch({ control, name: 'ownedCarId' });
+
+  function startFrom(car: OwnedCar | undefined) {
+    if (car?.id === (ownedCarId ?? undefined)) return;
+    reset({ ...BLANK_DRAFT, ...car, vin: car?.vin ?? '', ownedCarId: car?.id ?? null });
+  }
+
+  return (
+    <>
+      {(owned.length > 0 || !!ownedCarId) && (
+        <Select
+          label={t('selling.fromGarage')}
+          options={owned
+            .map(car => ({ value: car.id, label: factLine(carWithYear(car), car.plate) }))
+            .concat(ownedCarId ? { value: '', label: t('selling.anotherCar') } : [])}
+          value={ownedCarId}
+          onChange={id => startFrom(owned.find(car => car.id === id))}
+        />
+      )}
+      {!ownedCarId && <MakeAndModelFields />}
+      <TrimField />
+      {!ownedCarId && <YearField />}
+    </>
+  );
+}
+
+export function WearStep() {
+  const t = useT();
+  const { control } = useFormContext<Draft>();
+  const condition = useWatch({ control, name: 'condition' });
+  const grade = CONDITIONS.find(value => value === condition);
+  return (
+    <>
+      <MileageField />
+      <FormAmount control={control} name="owners" label={t('selling.owners')} maxLength={2} />
+      <FormChoice
+        control={control}
+        name="condition"
+        label={t('selling.condition')}
+        hint={grade ? t(`selling.conditions.${grade}`) : t('selling.conditionHint')}
+        options={CONDITIONS.map(value => ({ value, label: String(value) }))}
+      />
+      <FormChoice
+        control={control}
+        name="accidents"
+        label={t('selling.accidents')}
+        options={[
+          { value: false, label: t('common.no') },
+          { value: true, label: t('common.yes') },
+        ]}
+      />
+    </>
+  );
+}
+
+export function PhotosStep({ onPendingChange }: { onPendingChange: (pending: boolean) => void }) {
+  const t = useT();
+  const { field, fieldState } = useController<Draft, 'photos'>({ name: 'photos' });
+  const error = useFieldErrorText()(fieldState.error?.message);
+  return (
+    <>
+      <VinField hint={t('garage.optional')} />
+      <PhotosField
+        label={t('selling.photos')}
+        hint={t('selling.photosHint')}
+        error={error}
+        value={field.value ?? []}
+        onChange={field.onChange}
+        max={MAX_VALUATION_PHOTOS}
+        onPendingChange={onPendingChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { questionnaire } from '@car-marketplace/contract/selling/records';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { type FieldErrors, FormProvider, useForm } from 'react-hook-form';
+
+import {
+  BLANK_DRAFT,
+  CarStep,
+  PhotosStep,
+  WearStep,
+} from '../../components/selling/ValuationSteps';
+import { WriteError } from '../../components/shell/WriteError';
+import { Button, Buttons, Card, Screen, Stack, StepProgress, Text } from '../../components/ui';
+import { useValueCar } from '../../hooks/selling';
+import { useT } from '../../i18n';
+import type { TabProps } from '../../navigation/types';
+
+const STEPS = [
+  { name: 'car', fields: ['make', 'model', 'trim', 'year'] },
+  { name: 'wear', fields: ['mileageKm', 'owners', 'condition', 'accidents'] },
+  { name: 'photos', fields: ['vin', 'photos'] },
+] as const;
+
+/** A tab stays mounted, so the draft survives a look at another one. */
+export function ValuationScreen({ navigation }: TabProps<'Sell'>) {
+  const [draftNumber, setDraftNumber] = useState(0);
+  return (
+    <Questionnaire
+      key={draftNumber}
+      onMyCars={() => navigation.navigate('SellRequests')}
+      onValued={requestId => {
+        navigation.navigate('SellRequest', { requestId });
+        setDraftNumber(draftNumber + 1);
+      }}
+    />
+  );
+}
+
+interface QuestionnaireProps {
+  onMyCars: () => void;
+  onValued: (requestId: string) => void;
+}
+
+function Questionnaire({ onMyCars, onValued }: QuestionnaireProps) {
+  const t = useT();
+  const [position, setPosition] = useState(0);
+  const [uploading, setUploading] = useState(false);
+  const step = STEPS[position] ?? STEPS[0];
+  const isLast = position === STEPS.length - 1;
+  const form = useForm({ resolver: zodResolver(questionnaire), defaultValues: BLANK_DRAFT });
+  const value = useValueCar({ inline: true, onSuccess: request => onValued(request.id) });
+
+  function advance(errors: FieldErrors = {}) {
+    if (isLast || step.fields.some(field => field in errors)) return;
+    // The later steps have not been seen yet, so they should not open with complaints.
+    form.reset(undefined, { keepValues: true, keepDefaultValues: true });
+    setPosition(position + 1);
+  }
+  const submit = form.handleSubmit(answers => (isLast ? value.run(answers) : advance()), advance);
+
+  return (
+    <Screen
+      title={t('shell.tabs.Sell')}
+      action={
+        <Button
+          variant="secondary"
+          icon="car-outline"
+          label={t('selling.myCars')}
+          onPress={onMyCars}
+        />
+      }
+      footer={
+        <>
+          {isLast && <WriteError write={value} onRetry={submit} />}
+          <Buttons>
+            {position > 0 && (
+              <Button
+                large
+                variant="neutral"
+                label={t('common.back')}
+                disabled={uploading}
+                onPress={() => setPosition(position - 1)}
+              />
+            )}
+            <Button
+              large
+              label={t(isLast ? 'selling.getEstimate' : 'common.continue')}
+              busy={value.isPending}
+              disabled={uploading}
+              onPress={submit}
+            />
+          </Buttons>
+        </>
+      }
+    >
+      <StepProgress step={position + 1} total={STEPS.length} />
+      <Stack gap="xs">
+        <Text role="heading" variant="heading">
+          {t(`selling.steps.${step.name}`)}
+        </Text>
+        {position === 0 && <Text color="secondary">{t('selling.promise')}</Text>}
+      </Stack>
+      <Card>
+        <FormProvider {...form}>
+          <Stack gap="lg">
+            {step.name === 'car' && <CarStep />}
+            {step.name === 'wear' && <WearStep />}
+            {step.name === 'photos' && <PhotosStep onPendingChange={setUploading} />}
+          </Stack>
+        </FormProvider>
+      </Card>
+    </Screen>
+  );
+}

@@ -1,3 +1,7 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useSocketEvent } from './socket';
+
 /** Each is the root of its queries' keys. */
 export const ownerKeys = {
   garage: ['garage'],
@@ -8,3 +12,12 @@ export const ownerKeys = {
 
 /** A valuation adds a car, a booking moves a sell request, and a withdrawal frees a slot. */
 export const allOwnerKeys = Object.values(ownerKeys);
+
+/** Keeps a screen in step with what staff do while the client is looking at it. */
+export function useRefreshOnPush(topic: 'offers' | 'bookings'): void {
+  const queryClient = useQueryClient();
+  const queryKey = topic === 'offers' ? ownerKeys.sellRequests : ownerKeys.bookings;
+  useSocketEvent('push.new', ({ push }) => {
+    if (push.content.topic === topic) void queryClient.invalidateQueries({ queryKey });
+  });
+}

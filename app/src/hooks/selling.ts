@@ -8,16 +8,18 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { keptOffline } from '../services/offlineCache';
 import { sellDesk, selling } from '../services/selling';
-import { allOwnerKeys, ownerKeys } from './ownerKeys';
+import { allOwnerKeys, ownerKeys, useRefreshOnPush } from './ownerKeys';
 import { useWrite, type WriteOptions } from './write';
 
 const refreshes = allOwnerKeys;
 
 export function useSellRequests() {
+  useRefreshOnPush('offers');
   return useQuery({ ...keptOffline, queryKey: ownerKeys.sellRequests, queryFn: selling.list });
 }
 
 export function useSellRequest(id: string) {
+  useRefreshOnPush('offers');
   return useQuery({ queryKey: [...ownerKeys.sellRequests, id], queryFn: () => selling.read(id) });
 }
 

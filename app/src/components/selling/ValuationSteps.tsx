@@ -22,7 +22,14 @@ import { FormAmount, FormChoice, Select } from '../ui';
 
 type Draft = z.input<typeof questionnaire>;
 
-export const BLANK_DRAFT = { make: '', model: '', trim: '', vin: '', photos: [], ownedCarId: null };
+export const BLANK_DRAFT: Partial<Draft> = {
+  make: '',
+  model: '',
+  trim: '',
+  vin: '',
+  photos: [],
+  ownedCarId: null,
+};
 
 export function CarStep() {
   const t = useT();
@@ -67,7 +74,7 @@ export function WearStep() {
         control={control}
         name="condition"
         label={t('selling.condition')}
-        hint={grade ? t(`selling.conditions.${grade}`) : t('selling.conditionHint')}
+        hint={grade ? t(`selling.conditions.grade${grade}`) : t('selling.conditionHint')}
         options={CONDITIONS.map(value => ({ value, label: String(value) }))}
       />
       <FormChoice

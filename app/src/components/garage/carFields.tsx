@@ -34,7 +34,10 @@ function NameField({ name, known = [], ...select }: NameFieldProps) {
       {...select}
       label={t(`garage.${name}`)}
       options={names.map(value => ({ value, label: value }))}
-      typedOption={value => ({ value, label: t('garage.useTyped', { typed: value }) })}
+      typing={{
+        hint: t('garage.typeHint'),
+        option: value => ({ value, label: t('garage.useTyped', { typed: value }) }),
+      }}
       value={field.value}
       error={useFieldErrorText()(fieldState.error?.message)}
       onChange={value => {

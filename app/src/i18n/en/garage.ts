@@ -12,6 +12,7 @@ export const garage = {
   vin: 'VIN',
   plate: 'Number plate',
   optional: 'Optional',
+  typeHint: 'Not in the list? Type it above.',
   useTyped: 'Use “{{typed}}”',
   remove: 'Delete car',
   removeQuestion: 'Delete this car?',

@@ -12,6 +12,7 @@ export const garage = {
   vin: 'VIN',
   plate: 'Госномер',
   optional: 'Необязательно',
+  typeHint: 'Нет в списке? Введите название выше.',
   useTyped: 'Указать «{{typed}}»',
   remove: 'Удалить автомобиль',
   removeQuestion: 'Удалить автомобиль?',

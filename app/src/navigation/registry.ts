@@ -8,6 +8,18 @@ export const tabs: { [Name in keyof TabRoutes]?: Entry<TabProps<Name>> } = {
     title: 'shell.tabs.Catalog',
     load: async () => (await import('../screens/catalog/CatalogScreen')).CatalogScreen,
   },
+  Sell: {
+    path: 'sell',
+    access: 'user',
+    title: 'shell.tabs.Sell',
+    load: async () => (await import('../screens/selling/ValuationScreen')).ValuationScreen,
+  },
+  Service: {
+    path: 'service',
+    access: 'guest',
+    title: 'shell.tabs.Service',
+    load: async () => (await import('../screens/bookings/ServiceScreen')).ServiceScreen,
+  },
   Profile: {
     path: 'profile',
     access: 'guest',
@@ -101,6 +113,74 @@ export const screens: { [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> }
     access: 'staff',
     title: 'historyDesk.add',
     load: async () => (await import('../screens/history/HistoryEntryScreen')).HistoryEntryScreen,
+  },
+  Garage: {
+    path: 'garage',
+    access: 'user',
+    title: 'garage.title',
+    load: async () => (await import('../screens/garage/GarageScreen')).GarageScreen,
+  },
+  OwnedCar: {
+    path: 'garage/car',
+    access: 'user',
+    title: 'garage.car',
+    load: async () => (await import('../screens/garage/OwnedCarScreen')).OwnedCarScreen,
+  },
+  SellRequests: {
+    path: 'sell/requests',
+    access: 'user',
+    title: 'selling.listTitle',
+    load: async () => (await import('../screens/selling/SellRequestsScreen')).SellRequestsScreen,
+  },
+  SellRequest: {
+    path: 'sell/requests/:requestId',
+    access: 'user',
+    title: 'selling.request',
+    load: async () => (await import('../screens/selling/SellRequestScreen')).SellRequestScreen,
+  },
+  Bookings: {
+    path: 'bookings',
+    access: 'user',
+    title: 'bookings.mine',
+    load: async () => (await import('../screens/bookings/BookingsScreen')).BookingsScreen,
+  },
+  BookViewing: {
+    path: 'cars/:carId/viewing',
+    access: 'user',
+    title: 'bookings.viewingTitle',
+    load: async () => (await import('../screens/bookings/BookViewingScreen')).BookViewingScreen,
+  },
+  BookDiagnostic: {
+    path: 'garage/:carId/diagnostic',
+    access: 'user',
+    title: 'bookings.diagnosticTitle',
+    load: async () =>
+      (await import('../screens/bookings/BookDiagnosticScreen')).BookDiagnosticScreen,
+  },
+  BookService: {
+    path: 'service/jobs/:jobId',
+    access: 'user',
+    title: 'bookings.serviceTitle',
+    load: async () => (await import('../screens/bookings/BookServiceScreen')).BookServiceScreen,
+  },
+  SellDesk: {
+    path: 'staff/sell-requests',
+    access: 'staff',
+    title: 'selling.desk.title',
+    load: async () => (await import('../screens/selling/SellDeskScreen')).SellDeskScreen,
+  },
+  DeskSellRequest: {
+    path: 'staff/sell-requests/:requestId',
+    access: 'staff',
+    title: 'selling.request',
+    load: async () =>
+      (await import('../screens/selling/DeskSellRequestScreen')).DeskSellRequestScreen,
+  },
+  BookingDesk: {
+    path: 'staff/bookings',
+    access: 'staff',
+    title: 'bookings.desk.title',
+    load: async () => (await import('../screens/bookings/BookingDeskScreen')).BookingDeskScreen,
   },
   EditProfile: {
     path: 'profile/edit',

@@ -25,6 +25,17 @@ export type ScreenRoutes = {
   Handovers: undefined;
   Programmes: undefined;
   Programme: { slug: string } | undefined;
+  Garage: undefined;
+  OwnedCar: { carId: string } | undefined;
+  SellRequests: undefined;
+  SellRequest: { requestId: string };
+  Bookings: undefined;
+  BookViewing: { carId: string };
+  BookDiagnostic: { carId: string };
+  BookService: { jobId: string };
+  SellDesk: undefined;
+  DeskSellRequest: { requestId: string };
+  BookingDesk: undefined;
   EditProfile: undefined;
   Staff: undefined;
   Stock: undefined;

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../i18n';
 import type { TypedTerms } from '../../utils/loans';
+import { BookViewingButton } from '../bookings/BookViewingButton';
 import { ApplyButton } from '../loan/ApplyButton';
 import { PaymentHint } from '../loan/PaymentHint';
 import { Row, Stack, Text } from '../ui';
@@ -17,6 +18,7 @@ export function CarActionBar({ car, terms }: { car: Car; terms: TypedTerms | und
         <PaymentHint car={car} chosen={terms} />
       </Row>
       <Row>
+        <BookViewingButton car={car} style={styles.action} />
         <ApplyButton car={car} chosen={terms} style={styles.action} />
       </Row>
     </Stack>

@@ -4,6 +4,7 @@ import { useDealership } from '../../hooks/dealerships';
 import { useDial } from '../../hooks/dial';
 import { useCityName } from '../../hooks/reference';
 import { useT } from '../../i18n';
+import { PhoneRow } from '../shell/PhoneRow';
 import { CardsSkeleton, ListRow, Loaded, RowGroup, Section } from '../ui';
 
 export function DealershipSection({ dealershipId }: { dealershipId: string }) {

@@ -22,7 +22,7 @@ import { FormAmount, FormChoice, Select } from '../ui';
 
 type Draft = z.input<typeof questionnaire>;
 
-export const BLANK_DRAFT: Partial<Draft> = {
+export const BLANK_DRAFT = {
   make: '',
   model: '',
   trim: '',

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { size, space } from '../../theme';
 import { RowGroup } from './Card';
-import type { ChoiceProps } from './Chips';
+import type { ChoiceProps, Option } from './Chips';
 import { PickerField } from './Field';
 import { Icon } from './Icon';
 import { SearchField } from './SearchField';
@@ -16,18 +16,25 @@ const SEARCHABLE_FROM = 9;
 
 const fold = (text: string) => text.trim().toLowerCase().replace(/ё/g, 'е');
 
-interface OptionSheetProps<Value> extends ChoiceProps<Value> {
+interface ListChoiceProps<Value> extends ChoiceProps<Value> {
+  /** Offers the searched text itself, for a list that may lack the answer. */
+  typing?: { hint: string; option: (typed: string) => Option<Value> };
+}
+
+interface OptionSheetProps<Value> extends ListChoiceProps<Value> {
   visible: boolean;
   onClose: () => void;
 }
 
 /** One choice from a list, which can be searched once it is long. */
 export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
-  const { visible, label, options, value, onChange, onClose } = props;
+  const { visible, label, options, typing, value, onChange, onClose } = props;
   const t = useT();
   const [query, setQuery] = useState('');
-  const searchable = options.length >= SEARCHABLE_FROM;
-  const found = options.filter(option => fold(option.label).includes(fold(query)));
+  const searchable = options.length >= SEARCHABLE_FROM || typing !== undefined;
+  const matches = options.filter(option => fold(option.label).includes(fold(query)));
+  const isNew = fold(query) !== '' && !matches.some(option => fold(option.label) === fold(query));
+  const found = typing && isNew ? [...matches, typing.option(query.trim())] : matches;
 
   function close() {
     setQuery('');
@@ -44,9 +51,10 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
         searchable && <SearchField label={t('common.search')} value={query} onChange={setQuery} />
       }
     >
-      {found.length === 0 ? (
-        <Text color="secondary">{t('common.nothingFound')}</Text>
-      ) : (
+      {(typing ?? found.length === 0) && (
+        <Text color="secondary">{typing?.hint ?? t('common.nothingFound')}</Text>
+      )}
+      {found.length > 0 && (
         <View role="radiogroup" aria-label={label}>
           <RowGroup>
             {found.map(option => (
@@ -73,7 +81,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>) {
   );
 }
 
-export interface SelectProps<Value> extends ChoiceProps<Value> {
+export interface SelectProps<Value> extends ListChoiceProps<Value> {
   placeholder?: string;
   disabled?: boolean;
 }

@@ -1,9 +1,11 @@
 export { AmountField } from './AmountField';
 export { Badge } from './Badge';
 export { Button, IconButton } from './Button';
+export { Buttons } from './Buttons';
 export { Card, RowGroup, Section } from './Card';
 export { Chip, ChipGroup, ChoiceField, type Option } from './Chips';
 export { CODE_LENGTH, CodeField } from './CodeField';
+export { ConfirmButton } from './ConfirmButton';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DateField } from './DateField';
 export { Field, FieldNote } from './Field';

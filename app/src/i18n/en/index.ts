@@ -1,11 +1,14 @@
 export { auth } from './auth';
+export { bookings } from './bookings';
 export { catalog } from './catalog';
 export { common } from './common';
+export { garage } from './garage';
 export { history } from './history';
 export { historyDesk } from './historyDesk';
 export { lending } from './lending';
 export { loan } from './loan';
 export { photos } from './photos';
 export { profile } from './profile';
+export { selling } from './selling';
 export { shell } from './shell';
 export { stock } from './stock';

@@ -8,6 +8,8 @@ export const staffModeLink: ScreenLink = {
 
 /** The user's own records. Guests do not see these. */
 export const recordLinks: ScreenLink[] = [
+  { screen: 'Garage', icon: 'car-outline', title: 'garage.title' },
+  { screen: 'Bookings', icon: 'calendar-check-outline', title: 'bookings.mine' },
   { screen: 'Loans', icon: 'bank-outline', title: 'loan.list.title' },
 ];
 

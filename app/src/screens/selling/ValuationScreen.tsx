@@ -47,7 +47,7 @@ function Questionnaire({ onMyCars, onValued }: QuestionnaireProps) {
   const [uploading, setUploading] = useState(false);
   const step = STEPS[position] ?? STEPS[0];
   const isLast = position === STEPS.length - 1;
-  const form = useForm({ resolver: zodResolver(questionnaire), defaultValues: BLANK_DRAFT });
+  const form = useForm({ resolver: zodResolver(questionnaire), defaultValues: { ...BLANK_DRAFT } });
   const value = useValueCar({ inline: true, onSuccess: request => onValued(request.id) });
 
   function advance(errors: FieldErrors = {}) {

@@ -1,9 +1,25 @@
+import { isOpen } from '@car-marketplace/contract/bookings/rules';
+
 import type { ScreenLink } from '../../components/shell/LinkRows';
 import type { Queue } from '../../components/staff/QueueTile';
+import { bookingDesk } from '../../services/bookings';
 import { lending } from '../../services/lending';
+import { sellDesk } from '../../services/selling';
 
 /** Work that waits for staff, each with its count. */
 export const queues: Queue[] = [
+  {
+    screen: 'SellDesk',
+    icon: 'tag-outline',
+    title: 'selling.desk.waiting',
+    count: async () => (await sellDesk.queue('inspected')).total,
+  },
+  {
+    screen: 'BookingDesk',
+    icon: 'calendar-check-outline',
+    title: 'bookings.desk.today',
+    count: async () => (await bookingDesk.day()).filter(({ status }) => isOpen(status)).length,
+  },
   {
     screen: 'Handovers',
     icon: 'car-key',

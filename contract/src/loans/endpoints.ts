@@ -41,7 +41,8 @@ export const loanEndpoints = {
     method: 'GET',
     path: '/loans/evidence-key',
     access: 'guest',
-    summary: 'The public key that verifies evidence files',
+    summary: 'The public key that verifies evidence files; by default the current one',
+    query: z.object({ keyId: z.string().max(20).optional() }),
     download: { contentType: 'application/x-pem-file' },
   }),
   start: endpoint({

@@ -7,6 +7,7 @@ import { historyChanges } from '../history/changes';
 import { readReport } from '../history/reading';
 import { onlyRow } from '../platform/database/queries';
 import type { Download } from '../platform/http/replies';
+import { keyIdOf } from '../platform/keyring';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/refusal';
 import { fullNameOf, openDossier } from './dossier';
@@ -28,22 +29,24 @@ export async function storeContract({ platform, tx, loan }: Step, { pdf, ...rest
   await tx.insert(loanContracts).values({ ...rest, loanId: loan.id, sealedPdf });
 }
 
-/** One column of the latest contract, so that reading its terms does not fetch the PDF. */
-async function contractPart<K extends 'sealedPdf' | 'terms' | 'history'>(
-  { db }: Platform,
-  loan: Loan,
-  part: K,
-) {
-  const [row] = await db
-    .select({ value: loanContracts[part] })
-    .from(loanContracts)
-    .where(eq(loanContracts.number, selectionOf(loan).contract.number));
-  return found(row, 'contract').value;
+function latestContract(loan: Loan) {
+  return eq(loanContracts.number, selectionOf(loan).contract.number);
 }
 
-async function contractPdf(platform: Platform, loan: Loan): Promise<Buffer> {
-  const sealed = await contractPart(platform, loan, 'sealedPdf');
-  return platform.keys.open(sealed, `contract:${selectionOf(loan).contract.number}`);
+async function contractPdf({ db, keys }: Platform, loan: Loan): Promise<Buffer> {
+  const { number, sealedPdf } = loanContracts;
+  const rows = await db
+    .select({ number, sealedPdf })
+    .from(loanContracts)
+    .where(latestContract(loan));
+  const stored = found(rows[0], 'contract');
+  return keys.open(stored.sealedPdf, `contract:${stored.number}`);
+}
+
+export async function contractContents({ db }: Platform, loan: Loan) {
+  const { terms, history } = loanContracts;
+  const rows = await db.select({ terms, history }).from(loanContracts).where(latestContract(loan));
+  return found(rows[0], 'contract');
 }
 
 function fileName(kind: string, loan: Loan, extension: string): string {
@@ -54,25 +57,25 @@ export async function contractFile(platform: Platform, loan: Loan): Promise<Down
   return { bytes: await contractPdf(platform, loan), fileName: fileName('contract', loan, 'pdf') };
 }
 
-export function contractTerms(platform: Platform, loan: Loan): Promise<ContractTerm[]> {
-  return contractPart(platform, loan, 'terms');
-}
-
 export async function changesSinceContract(
   platform: Platform,
   loan: Loan,
 ): Promise<HistoryChange[]> {
   const { db, clock } = platform;
-  const timeline = await contractPart(platform, loan, 'history');
+  const { history: timeline } = await contractContents(platform, loan);
   const car = onlyRow(await db.select().from(cars).where(eq(cars.id, loan.carId)));
   return historyChanges({ timeline }, await readReport(db, car, clock.now()));
 }
 
-/** Made from what the signature froze: the sealed dossier and the sealed contract. */
+/** Made from what the signature froze, and signed with the key of that day, so it never changes. */
 export async function evidenceFile(platform: Platform, loan: Loan): Promise<Download> {
   const signedAt = found(signedAtOf(loan), 'signature');
   const { person, ...trail } = found(openDossier(platform.keys, loan), 'signature');
   const { offer, contract } = selectionOf(loan);
+  const key = found(
+    loan.sealedDossier && platform.keys.evidenceKey(keyIdOf(loan.sealedDossier)),
+    'key',
+  );
   const pdf = await contractPdf(platform, loan);
   const jws = await signEvidence(
     {
@@ -85,7 +88,7 @@ export async function evidenceFile(platform: Platform, loan: Loan): Promise<Down
       offer,
       contract: { ...contract, pdfBase64: pdf.toString('base64') },
     },
-    platform.keys.evidence,
+    key,
   );
   return { bytes: jws, fileName: fileName('evidence', loan, 'jws') };
 }

@@ -4,6 +4,7 @@ import { loanApplication, loanOffer } from '@car-marketplace/contract/loans/reco
 import { CompactSign, compactVerify } from 'jose';
 import { z } from 'zod';
 
+import type { EvidenceKey } from '../platform/keyring';
 import { signingTrail } from './dossier';
 
 const ALGORITHM = 'EdDSA';
@@ -25,7 +26,7 @@ export function sha256Of(bytes: Buffer): string {
 }
 
 /** A compact JWS. Ed25519 is deterministic, so under one key the file is always the same. */
-export function signEvidence(facts: Evidence, key: { keyId: string; privateKey: KeyObject }) {
+export function signEvidence(facts: Evidence, key: EvidenceKey) {
   return new CompactSign(Buffer.from(JSON.stringify(evidence.parse(facts))))
     .setProtectedHeader({ alg: ALGORITHM, kid: key.keyId })
     .sign(key.privateKey);

@@ -14,7 +14,7 @@ import { resendCode } from './codes';
 import { CONSENT_TEXTS } from './consents';
 import { selectOffer } from './contracting';
 import { quoteCar, submit } from './deciding';
-import { changesSinceContract, contractFile, contractTerms, evidenceFile } from './documents';
+import { changesSinceContract, contractContents, contractFile, evidenceFile } from './documents';
 import { closeHandover, pendingHandovers, readForStaff, toHandoverCase } from './handover';
 import { toApplication } from './presenting';
 import { offerSchedule } from './selection';
@@ -49,10 +49,11 @@ function guestRoutes(router: Router, { clock, keys }: Platform, sources: LoanSou
     return new SerialisedJson(JSON.stringify(quote));
   });
   router.handle(loanEndpoints.consents, () => ({ items: CONSENT_TEXTS }));
-  router.handle(loanEndpoints.evidenceKey, () => ({
-    bytes: keys.evidence.publicKey.export({ type: 'spki', format: 'pem' }),
-    fileName: `evidence-key-${keys.evidence.keyId}.pem`,
-  }));
+  router.handle(loanEndpoints.evidenceKey, ({ query }) => {
+    const { keyId, publicKey } = found(keys.evidenceKey(query.keyId), 'key');
+    const bytes = publicKey.export({ type: 'spki', format: 'pem' });
+    return { bytes, fileName: `evidence-key-${keyId}.pem` };
+  });
 }
 
 function stepRoutes(router: Router, platform: Platform, sources: LoanSources): void {
@@ -104,7 +105,7 @@ function readingRoutes(router: Router, platform: Platform): void {
     items: offerSchedule(await own(call), call.params.offerId, platform.clock.now()),
   }));
   router.handle(loanEndpoints.contractTerms, async call => ({
-    items: await contractTerms(platform, await own(call)),
+    items: (await contractContents(platform, await own(call))).terms,
   }));
   router.handle(loanEndpoints.historyChanges, async call => ({
     items: await changesSinceContract(platform, await own(call)),

@@ -4,7 +4,7 @@ import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
 
 import { accountErased } from '../auth/events';
 import { carsChanged } from '../catalog/events';
-import { cars } from '../catalog/tables';
+import { lockCar } from '../catalog/holds';
 import type { Transaction } from '../platform/database/types';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
@@ -29,15 +29,15 @@ const WITHOUT_PERSONAL_DATA = {
   contract: null,
 } satisfies LoanChanges;
 
+/** Runs on every change to a car, and most cars have no open application: that costs one lookup. */
 async function followCars(tx: Transaction, carIds: string[], now: Date): Promise<void> {
   const open = await tx
-    .select({ loan: loans, car: cars })
+    .select()
     .from(loans)
-    .innerJoin(cars, eq(cars.id, loans.carId))
     .where(and(IS_OPEN, sql`${loans.carId} = any(${sql.param(carIds)}::uuid[])`))
-    .for('no key update', { of: loans });
-  for (const { loan, car } of open) {
-    const reason = expiryAfterChange(loan, car);
+    .for('no key update');
+  for (const loan of open) {
+    const reason = expiryAfterChange(loan, await lockCar(tx, loan.carId));
     if (reason && !hasLapsed(loan, now)) await expire(tx, loan, reason, now);
   }
 }

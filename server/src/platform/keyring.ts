@@ -29,13 +29,27 @@ export function isSameSecret(given: string, expected: string): boolean {
   return a.length === b.length && timingSafeEqual(a, b);
 }
 
+/** The key that was current when a value was sealed. */
+export function keyIdOf(sealed: Buffer): string {
+  return sealed.toString('ascii', 0, ID_END);
+}
+
+export interface EvidenceKey {
+  keyId: string;
+  privateKey: KeyObject;
+  publicKey: KeyObject;
+}
+
 /** Everything it makes names its key, so keys can rotate. */
 export class Keyring {
-  readonly evidence: { keyId: string; privateKey: KeyObject; publicKey: KeyObject };
+  constructor(private readonly sets: KeySets) {}
 
-  constructor(private readonly sets: KeySets) {
-    const privateKey = createPrivateKey(sets[0].evidenceKey);
-    this.evidence = { keyId: sets[0].id, privateKey, publicKey: createPublicKey(privateKey) };
+  /** The Ed25519 pair with this id, or else the current one. Undefined if there is no such key. */
+  evidenceKey(keyId = this.sets[0].id): EvidenceKey | undefined {
+    const set = this.sets.find(({ id }) => id === keyId);
+    if (!set) return undefined;
+    const privateKey = createPrivateKey(set.evidenceKey);
+    return { keyId, privateKey, publicKey: createPublicKey(privateKey) };
   }
 
   get ids(): string[] {
@@ -53,7 +67,7 @@ export class Keyring {
   }
 
   open(sealed: Buffer, owner: string): Buffer {
-    const id = sealed.toString('ascii', 0, ID_END);
+    const id = keyIdOf(sealed);
     const set = this.sets.find(candidate => candidate.id === id);
     if (!set) throw new Error(`Key ${id} is not in the key file`);
     const nonce = sealed.subarray(ID_END, NONCE_END);

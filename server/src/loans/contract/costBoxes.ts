@@ -29,9 +29,9 @@ function box(x: number, figure: string, words: string): PdfShape[] {
   } as const;
   return [
     { kind: 'path', d: rectanglePath(x, 0, BOX_SIDE, BOX_SIDE), stroke: INK.text, lineWidth: 1.2 },
-    { ...line, y: 12, text: 'ПОЛНАЯ СТОИМОСТЬ КРЕДИТА' },
-    { ...line, y: 45, text: figure, bold: true },
-    { ...line, y: 65, text: words },
+    { ...line, y: 20, text: 'ПОЛНАЯ СТОИМОСТЬ КРЕДИТА' },
+    { ...line, y: 53, text: figure, bold: true },
+    { ...line, y: 73, text: words },
   ];
 }
 

@@ -27,6 +27,11 @@ function note(text: string, bold = false): PdfBlock {
   return { kind: 'paragraph', text, bold, size: 8.5 };
 }
 
+/** Typed line breaks could stretch a row past the page, or pass for a line of the contract. */
+function lines(...texts: (string | null)[]): string {
+  return texts.flatMap(text => text?.replace(/\s+/g, ' ') ?? []).join('\n');
+}
+
 function masthead({ offer, number, date, acceptBy }: Deal): PdfBlock {
   const line = { kind: 'text', x: 0, width: BOXES_LEFT - 12, size: LARGEST_TYPE } as const;
   return {
@@ -65,14 +70,14 @@ function parties({ borrower, phone, offer, dealership, car }: Deal): PdfBlock {
     kind: 'table',
     columns: [{ width: 1 }, { width: 5 }],
     rows: [
-      ['Кредитор', [offer.bank, offer.bankDetails].filter(Boolean).join('\n')],
+      ['Кредитор', lines(offer.bank, offer.bankDetails)],
       [
         'Заёмщик',
-        [
+        lines(
           `${fullNameOf(borrower)}, дата рождения ${ru.date(borrower.birthDate)}`,
           `Паспорт ${series} ${number}, выдан ${ru.date(issueDate)}, ${issuedBy}${office}`,
           `ИНН ${borrower.inn}, телефон ${displayPhone(phone)}`,
-        ].join('\n'),
+        ),
       ],
       ['Продавец', `${dealership.name}, ${dealership.city}, ${dealership.address}`],
       [
@@ -111,9 +116,12 @@ function scheduleAnnex({ schedule, offer }: Deal): PdfBlock[] {
   const interestKop = totalInterestKop(schedule);
   const principalKop = offer.amountRub * KOPECKS_IN_RUB;
   const totals = [principalKop + interestKop, interestKop, principalKop].map(ru.kopecks);
+  const insurance =
+    offer.requiredCostRub > 0
+      ? ` и обязательного страхования (${ru.rub(offer.requiredCostRub)})`
+      : '';
   const amounts = ['Платёж, ₽', 'Проценты, ₽', 'Основной долг, ₽', 'Остаток долга, ₽'];
   return [
-    { kind: 'pageBreak' },
     { kind: 'heading', level: 2, text: 'Приложение 1. График платежей' },
     {
       kind: 'table',
@@ -133,7 +141,7 @@ function scheduleAnnex({ schedule, offer }: Deal): PdfBlock[] {
       ],
     },
     note(
-      `Полная стоимость кредита — ${ru.kop(offer.pskKop)}: проценты ${ru.kop(interestKop)} и обязательное страхование ${ru.rub(offer.requiredCostRub)}. Проценты за месяц равны остатку долга, умноженному на 1/12 годовой ставки.`,
+      `Полная стоимость кредита — ${ru.kop(offer.pskKop)}. Она состоит из процентов${insurance}. Проценты за месяц равны остатку долга, умноженному на 1/12 годовой ставки.`,
     ),
   ];
 }

@@ -20,7 +20,8 @@ const desk = useLoanDesk();
 const { server } = desk;
 
 const resend = (buyer, loan) => buyer.post(`/loans/${loan.id}/code`);
-const nextCodeIs = code => vi.spyOn(server.platform.smsGateway, 'newCode').mockReturnValueOnce(code);
+const nextCodeIs = code =>
+  vi.spyOn(server.platform.smsGateway, 'newCode').mockReturnValueOnce(code);
 const nextSmsFails = () =>
   vi.spyOn(server.platform.smsGateway, 'send').mockRejectedValueOnce(new Error('No link'));
 

@@ -56,3 +56,19 @@ test('offline, a save keeps what was typed and waits for a retry', async ({ open
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByRole('button', { name: 'Анна' })).toBeVisible();
 });
+
+test('the last catalog page is there when the app starts offline', async ({ openApp }) => {
+  const page = await openApp();
+  const firstCard = page.getByTestId('car-card').first();
+  await expect(firstCard).toBeVisible();
+  await page.waitForFunction(() => localStorage.getItem('offline-cache')?.includes('priceRub'));
+  const price = await firstCard.getByText(/^[\d,]+\s₽$/).innerText();
+
+  // A phone has the app installed. A browser must still fetch it, so only the app is told.
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.reload();
+
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await expect(firstCard).toContainText(price);
+  await expectAccessible(page);
+});

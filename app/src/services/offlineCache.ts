@@ -42,19 +42,20 @@ function asLastLoaded(query: KeptQuery): KeptQuery {
   return { ...query, state: { ...query.state, ...settled, data } };
 }
 
-function newestOfEachKind(queries: KeptQuery[]): KeptQuery[] {
-  const counts = new Map<unknown, number>();
-  return [...queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter(({ queryKey: [kind] }) => {
-      const count = (counts.get(kind) ?? 0) + 1;
-      counts.set(kind, count);
-      return count <= MAX_QUERIES_OF_A_KIND;
-    });
+/** The newest, and always the plainest: the unfiltered list that a screen opens on. */
+function worthKeeping(ofOneKind: KeptQuery[]): KeptQuery[] {
+  const [plainest, ...others] = ofOneKind.sort((a, b) => a.queryHash.length - b.queryHash.length);
+  others.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  return plainest ? [plainest, ...others].slice(0, MAX_QUERIES_OF_A_KIND) : [];
+}
+
+function byKind(queries: KeptQuery[]): KeptQuery[][] {
+  const kinds = new Set(queries.map(({ queryKey }) => queryKey[0]));
+  return [...kinds].map(kind => queries.filter(({ queryKey }) => queryKey[0] === kind));
 }
 
 function serialize({ clientState, ...stamp }: PersistedClient): string {
-  const queries = newestOfEachKind(clientState.queries).map(asLastLoaded);
+  const queries = byKind(clientState.queries).flatMap(worthKeeping).map(asLastLoaded);
   return JSON.stringify({ ...stamp, clientState: { queries, mutations: [] } });
 }
 
@@ -79,11 +80,11 @@ function optionsFor(queryClient: QueryClient): Parameters<typeof persistQueryCli
 }
 
 export async function restoreOfflineCache(queryClient: QueryClient): Promise<void> {
+  // A damaged copy is removed before this rejects, and the app starts without it.
   await persistQueryClientRestore({
     ...optionsFor(queryClient),
     maxAge: MAX_AGE_MS,
     hydrateOptions: { defaultOptions: { queries: { gcTime: keptOffline.gcTime } } },
-    // A damaged copy has been removed by now, and the app starts without it.
   }).catch(() => undefined);
 }
 
@@ -94,7 +95,12 @@ export function maintainOfflineCache(queryClient: QueryClient): () => void {
     stopSaving();
     if (previousId) {
       queryClient.getMutationCache().clear();
-      void queryClient.resetQueries();
+      // A reset keeps a query's initial data, so those that no screen still shows are dropped.
+      void queryClient
+        .resetQueries()
+        .then(() =>
+          queryClient.removeQueries({ predicate: query => query.getObserversCount() === 0 }),
+        );
       void persister.removeClient();
     } else {
       void queryClient.invalidateQueries();

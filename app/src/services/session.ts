@@ -61,10 +61,18 @@ export async function expireSession(refused: Session): Promise<void> {
   await forgotten;
 }
 
+/** If only the reply was lost, the token is spent, and the server forgives that just briefly. */
+function requestTokens({ refreshToken }: Session): Promise<Session> {
+  const ask = () => exchange(authEndpoints.refresh, { body: { refreshToken } }) as Promise<Session>;
+  return ask().catch((error: unknown) => {
+    if (!failedWith(error, 'network')) throw error;
+    return ask();
+  });
+}
+
 async function rotateTokens(stale: Session): Promise<void> {
   try {
-    const body = { refreshToken: stale.refreshToken };
-    const renewed = (await exchange(authEndpoints.refresh, { body })) as Session;
+    const renewed = await requestTokens(stale);
     if (isCurrent(stale)) await setSession(renewed);
   } catch (error) {
     // Only the server's own refusal signs out. Any other failure leaves the tokens for next time.

@@ -84,6 +84,8 @@ function connect(): void {
   opened.onopen = () => opened.send(frameOf('auth', { accessToken: caller.accessToken }));
   opened.onmessage = ({ data }) => receive(String(data));
   opened.onclose = ({ code }) => handleClose(code, caller);
+  // Every error is followed by a close, which decides what to do.
+  opened.onerror = () => undefined;
   connection = opened;
   timer = setTimeout(retryLater, HANDSHAKE_TIMEOUT_MS);
 }

@@ -82,6 +82,14 @@ describe('signing in', () => {
     expect(network.requestsTo('POST /auth/sms/request')).toHaveLength(1);
   });
 
+  it('takes a code that was sent just before the app was closed', async () => {
+    const phone = server.newPhone();
+    await server.guest.post('/auth/sms/request', { phone });
+    await openApp({ path: 'profile/edit' });
+    await signInWith(phone);
+    expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
+  });
+
   it('sends the user to Sign-in once the server has ended the session', async () => {
     const user = await server.newUser();
     await user.post('/auth/sign-out', { refreshToken: user.session.refreshToken });
@@ -102,9 +110,10 @@ describe('the profile', () => {
 
   it('shows a saved name and city', async () => {
     const user = await openDetails();
-    await fill('City', 'Казань');
+    await press(/^City/);
+    await press('Kazan', 'radio');
     await press('Save');
-    await screen.findByText(/ · Казань$/);
+    await screen.findByText(/ · Kazan$/);
     expect(await user.get('/me')).toMatchObject({ name: 'Анна', city: 'Казань' });
   });
 

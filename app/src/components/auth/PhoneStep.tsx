@@ -3,7 +3,7 @@ import { displayPhone } from '@car-marketplace/contract/phone';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { type SentCode, useRequestCode } from '../../hooks/account';
+import { codeJustSent, type SentCode, useRequestCode } from '../../hooks/account';
 import { fieldsOf } from '../../hooks/write';
 import { useT } from '../../i18n';
 import { WriteError } from '../shell/WriteError';
@@ -29,6 +29,10 @@ export function PhoneStep({ earlier, onSent }: PhoneStepProps) {
     inline: true,
     fields: fieldsOf(form),
     onSuccess: (sent, { phone }) => onSent({ ...sent, phone }),
+    onError(error, { phone }) {
+      const sent = codeJustSent(error);
+      if (sent) onSent({ ...sent, phone });
+    },
   });
   const submit = form.handleSubmit(({ phone }) =>
     phone === earlier?.phone ? onSent(earlier) : request.run({ phone }),

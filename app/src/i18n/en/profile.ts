@@ -4,6 +4,7 @@ export const profile = {
   details: 'Personal details',
   name: 'Name',
   city: 'City',
+  noCity: 'Not set',
   cityHint: 'Maps open here when your location is off.',
   language: 'Language',
   theme: 'Theme',

@@ -7,6 +7,7 @@ export const profile: Russian<typeof english> = {
   details: 'Личные данные',
   name: 'Имя',
   city: 'Город',
+  noCity: 'Не указан',
   cityHint: 'Карта откроется на нём, если геолокация выключена.',
   language: 'Язык',
   theme: 'Тема',

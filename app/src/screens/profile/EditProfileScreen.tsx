@@ -5,10 +5,10 @@ import { useForm } from 'react-hook-form';
 import { DeleteAccountButton } from '../../components/profile/DeleteAccountButton';
 import { LeaveQuestion } from '../../components/shell/LeaveQuestion';
 import { WriteError } from '../../components/shell/WriteError';
-import { Button, Card, FormText, Screen, Stack } from '../../components/ui';
+import { Button, Card, FormSelect, FormText, Screen, Stack } from '../../components/ui';
 import { useUser } from '../../context/session';
 import { toast } from '../../context/toasts';
-import { useEditProfile } from '../../hooks/account';
+import { useCityOptions, useEditProfile } from '../../hooks/account';
 import { fieldsOf } from '../../hooks/write';
 import { useT } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../navigation/types';
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const t = useT();
   const user = useUser();
+  const cityOptions = useCityOptions(user?.city);
   const form = useForm({
     resolver: zodResolver(profileForm),
     defaultValues: { name: user?.name ?? '', city: user?.city ?? '' },
@@ -45,12 +46,12 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
             autoComplete="name"
             autoCapitalize="words"
           />
-          <FormText
+          <FormSelect
             control={form.control}
             name="city"
             label={t('profile.city')}
             hint={t('profile.cityHint')}
-            autoCapitalize="words"
+            options={cityOptions}
           />
           <WriteError write={save} onRetry={submit} />
         </Stack>

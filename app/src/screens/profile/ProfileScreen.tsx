@@ -15,12 +15,15 @@ import {
   Text,
 } from '../../components/ui';
 import { useUser } from '../../context/session';
+import { useCityName } from '../../hooks/reference';
 import { useT } from '../../i18n';
 import type { TabProps } from '../../navigation/types';
+import { factLine } from '../../utils/cars';
 import { helpLinks, recordLinks, staffModeLink } from './links';
 
 export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
   const t = useT();
+  const cityName = useCityName();
   const user = useUser();
   return (
     <Screen title={t('shell.tabs.Profile')}>
@@ -29,7 +32,7 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
           <ListRow
             leading={<IconDisc name="account-outline" size={56} />}
             title={user.name ?? t('profile.addName')}
-            subtitle={[displayPhone(user.phone), user.city].filter(Boolean).join(' · ')}
+            subtitle={factLine(displayPhone(user.phone), user.city && cityName(user.city))}
             onPress={() => navigation.navigate('EditProfile')}
           />
         </RowGroup>

@@ -23,5 +23,7 @@ module.exports = {
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  // Each file runs a server of its own beside it.
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
-import { type FunctionComponent, lazy, type ReactNode, Suspense } from 'react';
+import { type FunctionComponent, type ReactNode, useEffect, useState } from 'react';
 
 import { SignInForm } from '../components/auth/SignInForm';
 import { CrashGuard } from '../components/shell/CrashGuard';
@@ -43,20 +43,40 @@ function Gate({ entry: { access, title }, isTab, children }: GateProps) {
   );
 }
 
+/** Not `React.lazy`: Suspense holds a screen back for 300 ms, though its code is already here. */
+function loadedOnSight({ load }: Entry) {
+  let loaded: FunctionComponent<object> | undefined;
+  async function loadOnce() {
+    // The registry's type has already matched each screen to the props of its route.
+    loaded ??= (await load()) as FunctionComponent<object>;
+    return loaded;
+  }
+
+  return function Loader(props: object) {
+    const [Content, setContent] = useState(() => loaded);
+    useEffect(() => {
+      loadOnce().then(
+        component => setContent(() => component),
+        // React passes what an updater throws to the error boundary.
+        (error: unknown) =>
+          setContent(() => {
+            throw error;
+          }),
+      );
+    }, []);
+    return Content && <Content {...props} />;
+  };
+}
+
 /** Each entry with a component that loads its code at first sight and guards the way in. */
 export function mountable(entries: Record<string, Entry>, { isTab }: { isTab: boolean }) {
   return Object.entries(entries).map(([name, entry]) => {
-    // The registry's type has already matched each screen to the props of its route.
-    const Content = lazy(async () => ({
-      default: (await entry.load()) as FunctionComponent<object>,
-    }));
+    const Content = loadedOnSight(entry);
     function Guarded(props: object) {
       return (
         <CrashGuard>
           <Gate entry={entry} isTab={isTab}>
-            <Suspense>
-              <Content {...props} />
-            </Suspense>
+            <Content {...props} />
           </Gate>
         </CrashGuard>
       );

@@ -1,5 +1,7 @@
+import { lowestPayment } from '@car-marketplace/contract/lenders/matching';
 import { applicationAnswers } from '@car-marketplace/contract/loans/forms';
 import { type LoanTerms, maxDownPaymentRub } from '@car-marketplace/contract/loans/limits';
+import { KOPECKS_IN_RUB } from '@car-marketplace/contract/loans/maths';
 import type { LoanApplication, LoanOffer } from '@car-marketplace/contract/loans/records';
 
 export const LOAN_STEPS = ['identity', 'form', 'offers', 'signing'] as const;
@@ -20,6 +22,17 @@ export function stepOf({ status, identity }: LoanApplication, revisited?: Earlie
 
 export function selectedOffer({ offers, selectedOfferId }: LoanApplication): LoanOffer | undefined {
   return offers.find(({ id }) => id === selectedOfferId);
+}
+
+/** How an offer stands among offers that are ordered by total cost. A lone one wins nothing. */
+export function compared(offer: LoanOffer, offers: readonly LoanOffer[]) {
+  const [best = offer, rival] = offers;
+  return {
+    first: offer === best,
+    cheapest: offer === best && rival !== undefined,
+    lightest: offer === lowestPayment(offers) && rival !== undefined,
+    dearerByRub: Math.round((offer.totalKop - best.totalKop) / KOPECKS_IN_RUB),
+  };
 }
 
 /** What the buyer last submitted; null in a draft. */

@@ -69,6 +69,17 @@ describe('before the signature', () => {
     expect(await signed()).toBeOnTheScreen();
   });
 
+  it('a new pledge is shown, with no way to sign', async () => {
+    const { check } = await openLoanAt(server, 'selected');
+    await screen.findByLabelText(CODE_FIELD);
+    await check({ pledge: [{ active: true, date: '2025-03-02' }] });
+    await fill(CODE_FIELD, DEMO_CODE);
+
+    expect(await screen.findByText(/can no longer be financed/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Browse cars' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText(CODE_FIELD)).toBeNull();
+  });
+
   it('a heavy debt must be accepted, and missing legal checks are named', async () => {
     await openLoanAt(server, 'selected', { answers: { incomeRub: 60_000 }, unchecked: true });
     await screen.findByText('Loans would take 55.6% of your income');

@@ -24,6 +24,7 @@ export function Consents({ control, texts }: ConsentsProps) {
 
   return (
     <Card>
+      <FieldNote error={fieldState.error && t('loan.form.consentsNeeded')} />
       <Stack gap="xs">
         {texts.map(consent => (
           <Row key={consent.kind} gap="xs">
@@ -43,7 +44,6 @@ export function Consents({ control, texts }: ConsentsProps) {
           </Row>
         ))}
       </Stack>
-      <FieldNote error={fieldState.error && t('loan.form.consentsNeeded')} />
       {reading && (
         <Sheet visible title={reading.title[language]} onClose={() => setReading(undefined)}>
           <Text selectable>{reading.text[language]}</Text>

@@ -5,6 +5,7 @@ import { useStartLoan } from '../../hooks/loans';
 import { useFormat, useT } from '../../i18n';
 import { selectedOffer, standingOf } from '../../utils/loans';
 import { Button, Card, Notice, Screen, Section } from '../ui';
+import { BrowseButton } from './BrowseButton';
 import { FinancedCarRow } from './FinancedCarRow';
 import { LoanDocuments } from './LoanDocuments';
 import { LoanFigures } from './LoanFigures';
@@ -44,10 +45,7 @@ function NextAction({ loan }: { loan: LoanApplication }) {
     const resume = () => navigation.navigate('Loan', { loanId: loan.id }, { pop: true });
     return <Button large label={t('loan.resume')} onPress={resume} />;
   }
-  if (loan.reason === 'car_unavailable') {
-    const browse = () => navigation.navigate('Tabs', { screen: 'Catalog' }, { pop: true });
-    return <Button large label={t('loan.list.browse')} onPress={browse} />;
-  }
+  if (loan.reason === 'car_unavailable') return <BrowseButton />;
   return (
     <Button
       large

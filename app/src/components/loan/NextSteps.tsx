@@ -8,8 +8,7 @@ import { ListRow, RowGroup, Section } from '../ui';
 export function NextSteps({ loan, offer }: { loan: LoanApplication; offer: LoanOffer }) {
   const t = useT();
   const format = useFormat();
-  const toBring = [
-    t('loan.next.passport'),
+  const toPay = [
     loan.downPaymentRub && t('loan.next.downPayment', { amount: format.rub(loan.downPaymentRub) }),
     offer.requiredCostRub &&
       t('loan.next.insurance', { amount: format.rub(offer.requiredCostRub) }),
@@ -19,18 +18,18 @@ export function NextSteps({ loan, offer }: { loan: LoanApplication; offer: LoanO
       <Section title={t('loan.next.title')}>
         <RowGroup>
           <ListRow
-            icon="numeric-1"
+            icon="phone-incoming-outline"
             title={t('loan.next.call')}
             subtitle={t('loan.next.callText')}
           />
           <ListRow
-            icon="numeric-2"
+            icon="car-key"
             title={t('loan.next.collect')}
-            subtitle={t('loan.next.bring', { things: toBring.filter(Boolean).join(', ') })}
+            subtitle={[t('loan.next.passport'), ...toPay].filter(Boolean).join(' ')}
           />
           {loan.contract && (
             <ListRow
-              icon="numeric-3"
+              icon="calendar-check-outline"
               title={t('loan.figures.firstPayment')}
               subtitle={t('loan.next.paymentText', {
                 amount: format.rub(offer.monthlyRub),

@@ -3,16 +3,15 @@ import type { LoanOffer } from '@car-marketplace/contract/loans/records';
 
 import { useFormat, useT } from '../../i18n';
 import { themed } from '../../theme';
+import { compared } from '../../utils/loans';
 import { Badge, Button, Card, Divider, Row, Stack, Text } from '../ui';
 import { MonthlyPayment } from './MonthlyPayment';
 import { OfferCosts } from './OfferCosts';
 
 interface OfferCardProps {
   offer: LoanOffer;
-  /** Leads the list, and so has the screen's main button. */
-  first: boolean;
-  cheapest: boolean;
-  lowestPayment: boolean;
+  /** All of the application's offers, cheapest first. */
+  offers: readonly LoanOffer[];
   acceptBy: string | null;
   busy: boolean;
   onSchedule: () => void;
@@ -20,16 +19,17 @@ interface OfferCardProps {
 }
 
 export function OfferCard(props: OfferCardProps) {
-  const { offer, first, cheapest, lowestPayment, acceptBy, busy, onSchedule, onChoose } = props;
+  const { offer, offers, acceptBy, busy, onSchedule, onChoose } = props;
+  const { first, cheapest, lightest, dearerByRub } = compared(offer, offers);
   const t = useT();
   const format = useFormat();
   const styles = useStyles();
   return (
     <Card style={first && styles.first}>
-      {(cheapest || lowestPayment) && (
+      {(cheapest || lightest) && (
         <Row wrap>
           {cheapest && <Badge tone="success" icon="check" label={t('loan.offers.cheapest')} />}
-          {lowestPayment && (
+          {lightest && (
             <Badge tone="accent" icon="arrow-down" label={t('loan.offers.lowestPayment')} />
           )}
         </Row>
@@ -42,6 +42,9 @@ export function OfferCard(props: OfferCardProps) {
       </Stack>
       <Divider />
       <OfferCosts offer={offer} />
+      {dearerByRub > 0 && (
+        <Badge label={t('loan.offers.dearer', { amount: format.rub(dearerByRub) })} />
+      )}
       {needsDebtWarning(offer) && (
         <Badge
           tone="warning"

@@ -1,4 +1,3 @@
-import { lowestPayment } from '@car-marketplace/contract/lenders/matching';
 import type { ApplicationAnswers } from '@car-marketplace/contract/loans/forms';
 import type { LoanApplication } from '@car-marketplace/contract/loans/records';
 import { useNavigation } from '@react-navigation/native';
@@ -24,8 +23,6 @@ function Approved({ loan, answers }: DecisionProps) {
   const select = useSelectOffer(loan.id);
   const [chosenId, setChosenId] = useState<string>();
   const { offers } = loan;
-  const lightest = lowestPayment(offers);
-  const hasChoice = offers.length > 1;
 
   function choose(offerId: string) {
     if (select.isPending) return;
@@ -37,13 +34,11 @@ function Approved({ loan, answers }: DecisionProps) {
     <Screen>
       <StepHeading step="offers" text={t('loan.offers.text', { count: offers.length })} />
       <OtherTerms loan={loan} answers={answers} />
-      {offers.map((offer, position) => (
+      {offers.map(offer => (
         <OfferCard
           key={offer.id}
           offer={offer}
-          first={position === 0}
-          cheapest={hasChoice && position === 0}
-          lowestPayment={hasChoice && offer === lightest}
+          offers={offers}
           acceptBy={loan.acceptBy}
           busy={select.isPending && offer.id === chosenId}
           onSchedule={() =>

@@ -7,7 +7,7 @@ import { type ColorName, radius, useColors } from '../../theme';
 import { LabelValue, Row, Stack, Text } from '../ui';
 
 const PRINCIPAL: ColorName = 'accent';
-const INTEREST: ColorName = 'warning';
+const INTEREST: ColorName = 'outline';
 
 function LegendRow({ color, ...figure }: { color: ColorName; label: string; value: string }) {
   return (

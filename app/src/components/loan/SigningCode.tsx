@@ -14,10 +14,11 @@ interface SigningCodeProps {
   code: NonNullable<LoanApplication['code']>;
   contractSha256: string;
   acceptDebtWarning: boolean;
+  onHistoryChanged: () => void;
 }
 
 /** The sixth digit signs. The field never takes the focus itself: a keyboard would hide the terms. */
-export function SigningCode({ loanId, code, ...signature }: SigningCodeProps) {
+export function SigningCode({ loanId, code, onHistoryChanged, ...signature }: SigningCodeProps) {
   const t = useT();
   const format = useFormat();
   const [digits, setDigits] = useState('');
@@ -28,6 +29,7 @@ export function SigningCode({ loanId, code, ...signature }: SigningCodeProps) {
     inline: true,
     onError(error) {
       if (!isUnanswered(error)) setDigits('');
+      if (failedWith(error, 'history_changed')) onHistoryChanged();
     },
   });
   const resend = useResendCode(loanId, {

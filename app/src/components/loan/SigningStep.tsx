@@ -3,20 +3,23 @@ import type {
   LoanContract,
   LoanOffer,
 } from '@car-marketplace/contract/loans/records';
+import { displayPhone } from '@car-marketplace/contract/phone';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { useUser } from '../../context/session';
+import { useCar } from '../../hooks/catalog';
 import { useHistoryChanges, useSelectOffer } from '../../hooks/loans';
 import { useFormat, useT } from '../../i18n';
 import { selectedOffer } from '../../utils/loans';
-import { HistoryChangeList } from '../history/HistoryChangeList';
-import { Button, Card, Checkbox, Notice, Screen, Text } from '../ui';
+import { Button, Card, Checkbox, Screen, Text } from '../ui';
+import { BrowseButton } from './BrowseButton';
 import { FinancedCarRow } from './FinancedCarRow';
 import { LoanDocuments } from './LoanDocuments';
 import { LoanFigures } from './LoanFigures';
-import { PendingHandoverNotice } from './PendingHandoverNotice';
 import { SigningCode } from './SigningCode';
+import { SigningNotices } from './SigningNotices';
 import { StepHeading } from './StepHeading';
 
 interface ContractProps {
@@ -33,7 +36,11 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
   const [warningAccepted, setWarningAccepted] = useState(false);
   const changes = useHistoryChanges(loan.id, contract.sha256).data ?? [];
   const renew = useSelectOffer(loan.id);
-  const needsRenewal = contract.outdated || changes.length > 0;
+  const [refusedForHistory, setRefusedForHistory] = useState(false);
+  const historyChanged = refusedForHistory || changes.length > 0;
+  const carBlocked = Boolean(useCar(loan.carId).data?.loanBlock) && historyChanged;
+  const needsRenewal = contract.outdated || historyChanged;
+  const phone = displayPhone(useUser()?.phone ?? '').replace(/ /g, '\u00A0');
   const openOffers = () => navigation.navigate('LoanStep', { loanId: loan.id, step: 'offers' });
 
   // The reason stands at the top, and must be seen before the button under it is pressed.
@@ -63,52 +70,37 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
           code={loan.code}
           contractSha256={contract.sha256}
           acceptDebtWarning={warningAccepted}
+          onHistoryChanged={() => setRefusedForHistory(true)}
         />
       )}
     </>
   );
 
   return (
-    <Screen footer={footer} scrollRef={scroll}>
-      <StepHeading step="signing" text={needsRenewal ? undefined : t('loan.signing.text')} />
-      {changes.length > 0 && (
-        <>
-          <Notice
-            tone="warning"
-            title={t('loan.signing.historyChanged')}
-            text={t('loan.signing.historyChangedText')}
-          />
-          <HistoryChangeList changes={changes} />
-        </>
-      )}
-      {contract.outdated && <Notice tone="warning" text={t('loan.errors.contract_outdated')} />}
-      <PendingHandoverNotice />
-      {contract.debtWarning && (
-        <Notice
-          tone="warning"
-          title={t('loan.offers.burden', { share: format.percent(offer.debtBurdenPct) })}
-          text={t('loan.signing.debtWarning')}
-        />
-      )}
-      {contract.legalChecks !== 'fresh' && (
-        <Notice
-          tone="warning"
-          icon="shield-alert-outline"
-          title={t(`loan.signing.legalChecks.${contract.legalChecks}`)}
-          text={t('loan.signing.legalChecks.text')}
-        />
-      )}
+    <Screen footer={carBlocked ? <BrowseButton /> : footer} scrollRef={scroll}>
+      <StepHeading
+        step="signing"
+        text={needsRenewal ? undefined : t('loan.signing.text', { phone })}
+      />
+      <SigningNotices
+        offer={offer}
+        contract={contract}
+        historyChanges={historyChanged ? changes : null}
+        carBlocked={carBlocked}
+      />
       <LoanFigures loan={loan} offer={offer} />
       <LoanDocuments loan={loan} contract={contract} />
       <Card>
         <FinancedCarRow car={loan.car} />
       </Card>
-      {loan.acceptBy && (
-        <Text variant="small" color="secondary" centered>
-          {t('loan.signing.noHurry', { date: format.date(loan.acceptBy) })}
-        </Text>
+      {loan.acceptBy && !carBlocked && (
+        <>
+          <Text variant="small" color="secondary" centered>
+            {t('loan.signing.noHurry', { date: format.date(loan.acceptBy) })}
+          </Text>
+          <Button variant="plain" label={t('loan.signing.otherOffer')} onPress={openOffers} />
+        </>
       )}
-      <Button variant="plain" label={t('loan.signing.otherOffer')} onPress={openOffers} />
     </Screen>
   );
 }

@@ -135,8 +135,8 @@ export const useSign = (id: string, options: StepOptions<SignatureForm>) =>
     historyKeys.all,
   ]);
 
-export const useWithdraw = (id: string, options: StepOptions) =>
-  useLoanWrite(() => loans.withdraw(id), options, [carKeys.all]);
+export const useWithdraw = (id: string) =>
+  useLoanWrite(() => loans.withdraw(id), {}, [carKeys.all]);
 
 export const useOpenContract = (id: string) =>
   useWrite((number: string) => loans.openContract(id, number));

@@ -27,6 +27,7 @@ const ON_SCREEN_KEY = 'loan-on-screen';
 // Where storage fails, the application still goes on. It only cannot be resumed as exactly.
 const carryOn = () => undefined;
 
+let newestText: string | undefined;
 let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** Keychain calls may overtake each other, and the last keystroke must win. */
@@ -42,8 +43,14 @@ export const loanDraft = {
     const stored = storedDraft.safeParse(parseJson((await inTurn(entry.read)) ?? '')).data;
     return stored?.loanId === loanId ? stored.answers : {};
   },
-  save: (loanId: string, answers: DraftAnswers) =>
-    inTurn(() => entry.write(JSON.stringify({ loanId, answers }))),
+  save(loanId: string, answers: DraftAnswers) {
+    const text = JSON.stringify({ loanId, answers });
+    newestText = text;
+    // A slider makes drafts faster than a keychain takes them.
+    return inTurn(async () => {
+      if (text === newestText) await entry.write(text);
+    });
+  },
   discard: () => inTurn(entry.clear),
 };
 

@@ -28,8 +28,9 @@ describe('the code', () => {
     expect(network.requestsTo(`POST /loans/${loan.id}/sign`)).toHaveLength(1);
   });
 
-  it('signs once when the reply is lost and the buyer retries', async () => {
+  it('is kept for a retry, and signs once even if that reply is lost', async () => {
     const { loan, buyer } = await openLoanAt(server, 'selected');
+    network.timeOutNext(`POST /loans/${loan.id}/sign`);
     network.loseNextReply(`POST /loans/${loan.id}/sign`);
     await fill(CODE_FIELD, DEMO_CODE);
     await press('Retry');

@@ -1,8 +1,6 @@
+import { ageOf } from '@car-marketplace/contract/identity/age';
 import { MIN_APPLICANT_AGE } from '@car-marketplace/contract/loans/limits';
-import { moscowDate } from '@car-marketplace/contract/loans/schedule';
 import { isoDate, optionalText, text } from '@car-marketplace/contract/values';
-import { tz } from '@date-fns/tz';
-import { differenceInYears } from 'date-fns';
 import { z } from 'zod';
 
 import { PortalRefusal } from './refusal';
@@ -27,9 +25,7 @@ export const verifiedPerson = z.object({
 });
 export type VerifiedPerson = z.infer<typeof verifiedPerson>;
 
-export function ageOf(birthDate: string, now: Date): number {
-  return differenceInYears(new Date(moscowDate(now)), new Date(birthDate), { in: tz('UTC') });
-}
+export { ageOf };
 
 const portalDate = z
   .string()

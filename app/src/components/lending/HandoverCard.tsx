@@ -8,7 +8,7 @@ import { useOpenSignedContract, useOpenSignedEvidence } from '../../hooks/lendin
 import { useFormat, useT } from '../../i18n';
 import { space } from '../../theme';
 import { FinancedCarRow } from '../loan/FinancedCarRow';
-import { Button, Card, Divider, LabelValue, Row, Stack, Text } from '../ui';
+import { Button, Buttons, Card, Divider, LabelValue, Stack, Text } from '../ui';
 
 interface HandoverCardProps {
   handover: HandoverCase;
@@ -52,14 +52,13 @@ export function HandoverCard({ handover, onComplete, onCancel }: HandoverCardPro
         label={t('lending.handovers.call', { phone: displayPhone(buyerPhone) })}
         onPress={() => dial(buyerPhone)}
       />
-      <Row wrap>
+      <Buttons>
         <Button
           variant="neutral"
           icon="file-document-outline"
           label={t('lending.handovers.contract')}
           busy={openContract.isPending}
           onPress={() => openContract.run(handover)}
-          style={styles.half}
         />
         <Button
           variant="neutral"
@@ -67,24 +66,17 @@ export function HandoverCard({ handover, onComplete, onCancel }: HandoverCardPro
           label={t('lending.handovers.evidence')}
           busy={openEvidence.isPending}
           onPress={() => openEvidence.run(handover)}
-          style={styles.half}
         />
-      </Row>
+      </Buttons>
       <Divider />
-      <Row wrap>
-        <Button
-          variant="danger"
-          label={t('lending.handovers.cancel')}
-          onPress={onCancel}
-          style={styles.half}
-        />
-        <Button label={t('lending.handovers.complete')} onPress={onComplete} style={styles.half} />
-      </Row>
+      <Buttons>
+        <Button variant="danger" label={t('lending.handovers.cancel')} onPress={onCancel} />
+        <Button label={t('lending.handovers.complete')} onPress={onComplete} />
+      </Buttons>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { marginBottom: space.lg },
-  half: { flexGrow: 1, flexBasis: 120 },
 });

@@ -31,7 +31,7 @@ export function CompleteHandover({ handover: { id, buyerName, car }, onClose }: 
 
   function openChecks(vin: string) {
     onClose();
-    navigation.navigate('HistoryReport', { carId: vin });
+    navigation.navigate('HistoryFile', { vin });
   }
 
   return (

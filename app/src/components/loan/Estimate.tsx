@@ -1,21 +1,31 @@
 import type { LoanTerms } from '@car-marketplace/contract/loans/limits';
 import type { Quote } from '@car-marketplace/contract/loans/records';
 
+import { useProgrammes } from '../../hooks/loans';
 import { useFormat, useT } from '../../i18n';
-import { LabelValue, Notice, Stack, Text } from '../ui';
+import { LabelValue, Loaded, Notice, Skeleton, Stack, Text } from '../ui';
 import { MonthlyPayment } from './MonthlyPayment';
 import { NearestTerms } from './NearestTerms';
 
 interface EstimateProps {
   quote: Quote | null;
+  /** The quote took the buyer's own answers into account. */
+  personal?: boolean;
   onChoose: (terms: LoanTerms) => void;
 }
 
 /** The cheapest offer on these terms. By law, the range of full costs stands beside its rate. */
-export function Estimate({ quote, onChoose }: EstimateProps) {
+export function Estimate({ quote, personal, onChoose }: EstimateProps) {
   const t = useT();
   const format = useFormat();
-  if (!quote) return <Text color="secondary">{t('loan.estimate.needsTerms')}</Text>;
+  const programmes = useProgrammes();
+  if (!quote) {
+    return (
+      <Loaded query={programmes} skeleton={<Skeleton height={160} />}>
+        {() => <Text color="secondary">{t('loan.estimate.needsTerms')}</Text>}
+      </Loaded>
+    );
+  }
 
   const { items, pskRange, reason } = quote;
   const [cheapest] = items;
@@ -42,7 +52,9 @@ export function Estimate({ quote, onChoose }: EstimateProps) {
         />
       )}
       <Text variant="caption" color="secondary">
-        {t('loan.estimate.assumptions', { count: items.length })}
+        {personal
+          ? t('loan.estimate.personal')
+          : t('loan.estimate.assumptions', { count: items.length })}
       </Text>
     </Stack>
   );

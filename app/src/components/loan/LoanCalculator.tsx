@@ -1,11 +1,10 @@
 import type { Car } from '@car-marketplace/contract/catalog/records';
 import { advertisedTerms } from '@car-marketplace/contract/loans/limits';
 
-import { useProgrammes } from '../../hooks/loans';
 import { useQuote } from '../../hooks/quote';
 import { useT } from '../../i18n';
 import type { TypedTerms } from '../../utils/loans';
-import { Card, Divider, Loaded, Section, Skeleton } from '../ui';
+import { Card, Divider, Section } from '../ui';
 import { Estimate } from './Estimate';
 import { TermsFields } from './TermsFields';
 
@@ -18,7 +17,6 @@ interface LoanCalculatorProps {
 
 export function LoanCalculator({ car, chosen, onChange }: LoanCalculatorProps) {
   const t = useT();
-  const programmes = useProgrammes();
   const terms = chosen ?? advertisedTerms(car.priceRub);
   const quote = useQuote(car, terms);
   if (car.loanBlock) return null;
@@ -27,9 +25,7 @@ export function LoanCalculator({ car, chosen, onChange }: LoanCalculatorProps) {
       <Card>
         <TermsFields priceRub={car.priceRub} terms={terms} onChange={onChange} />
         <Divider />
-        <Loaded query={programmes} skeleton={<Skeleton height={160} />}>
-          {() => <Estimate quote={quote} onChoose={onChange} />}
-        </Loaded>
+        <Estimate quote={quote} onChoose={onChange} />
       </Card>
     </Section>
   );

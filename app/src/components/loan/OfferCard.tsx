@@ -4,7 +4,7 @@ import type { LoanOffer } from '@car-marketplace/contract/loans/records';
 import { useFormat, useT } from '../../i18n';
 import { themed } from '../../theme';
 import { compared } from '../../utils/loans';
-import { Badge, Button, Card, Divider, Row, Stack, Text } from '../ui';
+import { Badge, Button, Buttons, Card, Divider, Row, Stack, Text } from '../ui';
 import { MonthlyPayment } from './MonthlyPayment';
 import { OfferCosts } from './OfferCosts';
 
@@ -52,13 +52,12 @@ export function OfferCard(props: OfferCardProps) {
           label={t('loan.offers.burden', { share: format.percent(offer.debtBurdenPct) })}
         />
       )}
-      <Row wrap>
+      <Buttons>
         <Button
           variant="neutral"
           label={t('loan.offers.schedule')}
           aria-label={`${t('loan.offers.schedule')}: ${offer.bank}`}
           onPress={onSchedule}
-          style={styles.action}
         />
         <Button
           variant={first ? 'primary' : 'secondary'}
@@ -66,9 +65,8 @@ export function OfferCard(props: OfferCardProps) {
           aria-label={`${t('loan.offers.choose')}: ${offer.bank}`}
           busy={busy}
           onPress={onChoose}
-          style={styles.action}
         />
-      </Row>
+      </Buttons>
       {acceptBy && (
         <Text variant="caption" color="secondary" centered>
           {t('loan.acceptBy', { date: format.date(acceptBy) })}
@@ -80,5 +78,4 @@ export function OfferCard(props: OfferCardProps) {
 
 const useStyles = themed(colors => ({
   first: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  action: { flexGrow: 1, flexBasis: 120 },
 }));

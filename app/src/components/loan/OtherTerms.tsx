@@ -22,7 +22,8 @@ function TermsSheet({ loan, answers, onClose }: OtherTermsProps & { onClose: () 
   const navigation = useNavigation();
   const [typed, setTyped] = useState<TypedTerms>(answers);
   const terms = validTerms(typed, loan.car.priceRub);
-  const quote = useQuote(loan.car, typed);
+  const birthDate = loan.identity?.birthDate;
+  const quote = useQuote(loan.car, typed, birthDate ? { ...answers, birthDate } : undefined);
   const resubmit = useResubmit(loan.id, { inline: true, onSuccess: onClose });
   const send = () => terms && resubmit.run({ ...answers, ...terms });
 
@@ -48,7 +49,7 @@ function TermsSheet({ loan, answers, onClose }: OtherTermsProps & { onClose: () 
       <Card>
         <TermsFields priceRub={loan.car.priceRub} terms={typed} onChange={setTyped} />
         <Divider />
-        <Estimate quote={quote} onChoose={setTyped} />
+        <Estimate personal quote={quote} onChoose={setTyped} />
       </Card>
       <Button variant="plain" label={t('loan.offers.editAnswers')} onPress={openForm} />
     </Sheet>

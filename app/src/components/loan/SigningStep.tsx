@@ -6,7 +6,7 @@ import type {
 import { displayPhone } from '@car-marketplace/contract/phone';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, useWindowDimensions } from 'react-native';
 
 import { useUser } from '../../context/session';
 import { useCar } from '../../hooks/catalog';
@@ -22,6 +22,9 @@ import { SigningCode } from './SigningCode';
 import { SigningNotices } from './SigningNotices';
 import { StepHeading } from './StepHeading';
 
+/** With text this large, a pinned code field and a keyboard would leave no room for the terms. */
+const UNPINNED_FONT_SCALE = 1.5;
+
 interface ContractProps {
   loan: LoanApplication;
   offer: LoanOffer;
@@ -32,6 +35,7 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
+  const pinned = useWindowDimensions().fontScale < UNPINNED_FONT_SCALE;
   const scroll = useRef<ScrollView>(null);
   const [warningAccepted, setWarningAccepted] = useState(false);
   const changes = useHistoryChanges(loan.id, contract.sha256).data ?? [];
@@ -48,7 +52,7 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
     if (needsRenewal) scroll.current?.scrollTo({ y: 0 });
   }, [needsRenewal]);
 
-  const footer = needsRenewal ? (
+  const action = needsRenewal ? (
     <Button
       large
       label={t('loan.signing.renew')}
@@ -76,8 +80,9 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
     </>
   );
 
+  const footer = carBlocked ? <BrowseButton /> : action;
   return (
-    <Screen footer={carBlocked ? <BrowseButton /> : footer} scrollRef={scroll}>
+    <Screen footer={pinned && footer} scrollRef={scroll}>
       <StepHeading
         step="signing"
         text={needsRenewal ? undefined : t('loan.signing.text', { phone })}
@@ -90,6 +95,7 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
       />
       <LoanFigures loan={loan} offer={offer} />
       <LoanDocuments loan={loan} contract={contract} />
+      {!pinned && footer}
       <Card>
         <FinancedCarRow car={loan.car} />
       </Card>

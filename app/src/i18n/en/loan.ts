@@ -42,6 +42,7 @@ export const loan = {
   },
   estimate: {
     needsTerms: 'Enter a down payment and a term to see the payment.',
+    personal: 'The cheapest offer for your answers, and the range of full costs.',
     assumptions_one:
       'An estimate from the one lender that takes these terms. Your offer also depends on your age, work and income.',
     assumptions_other:
@@ -191,7 +192,7 @@ export const loan = {
   },
   signing: {
     title: 'Check and sign',
-    text: 'We sent a code to {{phone}}. Read the terms first: entering it signs the contract.',
+    text: 'We sent a code to {{phone}}. Read the terms first: entering the code signs the contract.',
     code: 'Enter the SMS code to sign',
     validity_one: 'Valid for {{time}} · last attempt',
     validity_other: 'Valid for {{time}} · {{count}} attempts left',

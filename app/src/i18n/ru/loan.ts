@@ -49,6 +49,7 @@ export const loan: Russian<typeof english> = {
   },
   estimate: {
     needsTerms: 'Укажите взнос и срок, чтобы увидеть платёж.',
+    personal: 'Самое выгодное предложение по вашей анкете и диапазон ПСК.',
     assumptions_one:
       'Предварительный расчёт по {{count}} предложению. Ваши условия зависят также от возраста, занятости и дохода.',
     assumptions_few:

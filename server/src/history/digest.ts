@@ -70,7 +70,7 @@ export function concernsOf(digest: HistoryDigest, listingKm: number | null): His
   return HISTORY_CONCERNS.filter(concern => concern === 'mileage' || concerns.includes(concern));
 }
 
-export function hasFreshLegalChecks({ legalFreshUntil }: HistoryDigest, now: Date): boolean {
+function hasFreshLegalChecks({ legalFreshUntil }: HistoryDigest, now: Date): boolean {
   return legalFreshUntil !== null && now <= legalFreshUntil;
 }
 

@@ -60,18 +60,20 @@ export function buildReport(
   };
 }
 
+function isFreshAnswer({ state, stale }: SectionCheck): boolean {
+  return (state === 'clear' || state === 'found') && !stale;
+}
+
 /** The last moment at which the passing of time alone leaves the report as it is. */
 export function reportHoldsUntil({ asOf, checks }: VinReport): number {
-  const lapses = LEGAL_RISK_TYPES.map(type => checks[type]).flatMap(({ checkedAt, stale }) =>
-    checkedAt && !stale ? [freshUntil(Date.parse(checkedAt))] : [],
-  );
+  const lapses = LEGAL_RISK_TYPES.map(type => checks[type])
+    .filter(isFreshAnswer)
+    .flatMap(({ checkedAt }) => (checkedAt ? freshUntil(Date.parse(checkedAt)) : []));
   return Math.min(Date.parse(asOf) + millisecondsInDay - 1, ...lapses);
 }
 
 /** All three legal sections have a fresh answer, and none holds an active record. */
 export function isLegallyClear({ checks, legalRisks }: VinReport): boolean {
-  const areFresh = LEGAL_RISK_TYPES.map(type => checks[type]).every(
-    ({ state, stale }) => (state === 'clear' || state === 'found') && !stale,
-  );
+  const areFresh = LEGAL_RISK_TYPES.every(type => isFreshAnswer(checks[type]));
   return areFresh && !legalRisks.some(({ active }) => active);
 }

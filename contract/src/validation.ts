@@ -37,3 +37,16 @@ function problemOf(issue: z.core.$ZodRawIssue): FieldProblem {
 export function reportFieldProblems(): void {
   z.config({ customError: problemOf });
 }
+
+type Problem = Pick<z.core.$ZodIssue, 'path' | 'message'>;
+
+/** Zod blames a whole union or object. The field at fault is in the branch that got furthest. */
+export function pinpoint(issue: z.core.$ZodIssue): Problem[] {
+  const within = ({ path, message }: Problem) => ({ path: [...issue.path, ...path], message });
+  if (issue.code === 'unrecognized_keys') {
+    return issue.keys.map(key => within({ path: [key], message: issue.message }));
+  }
+  if (issue.code !== 'invalid_union') return [issue];
+  const furthest = issue.errors.find(branch => branch.some(({ path }) => path.length > 0));
+  return furthest?.flatMap(pinpoint).map(within) ?? [issue];
+}

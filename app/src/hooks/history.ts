@@ -45,9 +45,6 @@ export function useAddCheck(vin: string, options?: WriteOptions<StoredCheck, His
   });
 }
 
-export function useRetractCheck(options?: WriteOptions) {
-  return useWrite(({ vin, id }: StoredCheck) => carHistory.retract({ vin, id }), {
-    ...options,
-    refreshes,
-  });
+export function useRetractCheck() {
+  return useWrite(({ vin, id }: StoredCheck) => carHistory.retract({ vin, id }), { refreshes });
 }

@@ -2,7 +2,6 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { extractText } from 'unpdf';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { SHOWCASE_CARS } from '../../src/demo/seed/showcase';
@@ -10,6 +9,7 @@ import { historyChecks } from '../../src/history/tables';
 import { newVin, publishCar, searchCars } from '../support/cars';
 import { ok, outcome } from '../support/client';
 import { commandLine, FROM_SOURCE } from '../support/command';
+import { pdfPages } from '../support/pdfPages';
 import { useServer } from '../support/server';
 import { avtocodReport, NAME } from './avtocodReport';
 
@@ -204,7 +204,7 @@ it('shares a long report as a PDF, with its table titles on every page', async (
   const download = () => ok(server.guest.get(`/cars/${car.id}/history/pdf`));
 
   const pdf = await download();
-  const { text: pages } = await extractText(new Uint8Array(pdf));
+  const pages = await pdfPages(pdf);
   expect(pages[0]).toContain(car.vin);
   expect(pages[0]).toMatch(
     /Залог Действует.*Запрет регистрации Ещё не проверено.*Розыск Не удалось проверить/s,

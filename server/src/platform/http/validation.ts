@@ -1,21 +1,9 @@
+import { pinpoint } from '@car-marketplace/contract/validation';
 import type { z } from 'zod';
 
 import { Refusal } from '../refusal';
 
 const MAX_REPORTED_FIELDS = 20;
-
-type Problem = Pick<z.core.$ZodIssue, 'path' | 'message'>;
-
-/** Zod blames a whole union or object. The field at fault is in the branch that got furthest. */
-function pinpoint(issue: z.core.$ZodIssue): Problem[] {
-  const within = ({ path, message }: Problem) => ({ path: [...issue.path, ...path], message });
-  if (issue.code === 'unrecognized_keys') {
-    return issue.keys.map(key => within({ path: [key], message: issue.message }));
-  }
-  if (issue.code !== 'invalid_union') return [issue];
-  const furthest = issue.errors.find(branch => branch.some(({ path }) => path.length > 0));
-  return furthest?.flatMap(pinpoint).map(within) ?? [issue];
-}
 
 /** The value as its schema gives it, or 400 naming each wrong field. */
 export function validated<S extends z.ZodType>(schema: S, value: unknown): z.output<S> {

@@ -1,16 +1,14 @@
 import type { LegalRisk } from '@car-marketplace/contract/history/records';
-import { useState } from 'react';
 
 import { useAddCheck } from '../../../hooks/history';
 import { factLine } from '../../../utils/cars';
-import { Button, Card, ConfirmDialog, Section, Text } from '../../ui';
+import { Card, ConfirmButton, Section, Text } from '../../ui';
 import { useWording } from '../wording';
 import { staffCheck } from './draft';
 
 function ActiveRisk({ vin, risk }: { vin: string; risk: LegalRisk }) {
   const { t, day, sourceNames } = useWording();
-  const [isAsking, setAsking] = useState(false);
-  const lift = useAddCheck(vin, { inline: true, onSuccess: () => setAsking(false) });
+  const lift = useAddCheck(vin);
   const { type, date, number } = risk;
   return (
     <Card>
@@ -18,17 +16,17 @@ function ActiveRisk({ vin, risk }: { vin: string; risk: LegalRisk }) {
       <Text variant="small" color="secondary">
         {factLine(day(date), number && t('history.number', { number }), sourceNames(risk.sources))}
       </Text>
-      <Button variant="secondary" label={t('historyDesk.lift')} onPress={() => setAsking(true)} />
-      <ConfirmDialog
-        visible={isAsking}
-        title={t('historyDesk.liftQuestion')}
-        message={t('historyDesk.liftHint')}
-        confirmLabel={t('historyDesk.lift')}
+      <ConfirmButton
+        variant="secondary"
+        label={t('historyDesk.lift')}
         busy={lift.isPending}
-        error={lift.error}
+        question={{
+          title: t('historyDesk.liftQuestion'),
+          message: t('historyDesk.liftHint'),
+          confirmLabel: t('historyDesk.lift'),
+        }}
         // The same number and date make it the same event, and the later check stands.
-        onConfirm={() => lift.run(staffCheck({ [type]: [{ active: false, date, number }] }))}
-        onCancel={() => setAsking(false)}
+        onPress={() => lift.run(staffCheck({ [type]: [{ active: false, date, number }] }))}
       />
     </Card>
   );

@@ -4,13 +4,12 @@ import {
   type HistorySection,
   isOwnSource,
 } from '@car-marketplace/contract/history/values';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useRetractCheck } from '../../../hooks/history';
 import { space } from '../../../theme';
 import { factLine } from '../../../utils/cars';
-import { Badge, Button, Card, ConfirmDialog, LabelValue, Stack, Text } from '../../ui';
+import { Badge, Card, ConfirmButton, LabelValue, Stack, Text } from '../../ui';
 import { Footnote } from '../report/Finding';
 import { useWording, type Wording } from '../wording';
 
@@ -34,8 +33,7 @@ function answerText(answer: NonNullable<StoredCheck[HistorySection]>, words: Wor
 export function CheckEntry({ entry }: { entry: StoredCheck }) {
   const words = useWording();
   const { t, format } = words;
-  const [isAsking, setAsking] = useState(false);
-  const retract = useRetractCheck({ inline: true, onSuccess: () => setAsking(false) });
+  const retract = useRetractCheck();
   const { enteredBy: name, retractedAt } = entry;
   return (
     <Card testID="history-entry" style={styles.entry}>
@@ -68,24 +66,20 @@ export function CheckEntry({ entry }: { entry: StoredCheck }) {
         />
       ) : (
         isOwnSource(entry.source) && (
-          <Button
+          <ConfirmButton
             variant="danger"
             label={t('historyDesk.retract')}
-            onPress={() => setAsking(true)}
+            busy={retract.isPending}
+            question={{
+              title: t('historyDesk.retractQuestion'),
+              message: t('historyDesk.retractHint'),
+              confirmLabel: t('historyDesk.retract'),
+              destructive: true,
+            }}
+            onPress={() => retract.run(entry)}
           />
         )
       )}
-      <ConfirmDialog
-        destructive
-        visible={isAsking}
-        title={t('historyDesk.retractQuestion')}
-        message={t('historyDesk.retractHint')}
-        confirmLabel={t('historyDesk.retract')}
-        busy={retract.isPending}
-        error={retract.error}
-        onConfirm={() => retract.run(entry)}
-        onCancel={() => setAsking(false)}
-      />
     </Card>
   );
 }

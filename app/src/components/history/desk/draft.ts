@@ -1,5 +1,4 @@
 import {
-  type CheckAnswers,
   futureDateFields,
   type HistoryCheck,
   historyCheck,
@@ -9,8 +8,8 @@ import {
   type HistorySection,
   STAFF_SOURCE,
 } from '@car-marketplace/contract/history/values';
+import { pinpoint } from '@car-marketplace/contract/validation';
 import type { FieldErrors, ResolverResult } from 'react-hook-form';
-import type { z } from 'zod';
 
 import { serverNow } from '../../../services/serverClock';
 
@@ -43,7 +42,7 @@ export const EMPTY_DRAFT: Draft = {
   work: '',
 };
 
-export function staffCheck<Answers = CheckAnswers>(answers: Answers) {
+export function staffCheck<Answers extends object>(answers: Answers) {
   return { source: STAFF_SOURCE, checkedAt: new Date(serverNow()).toISOString(), ...answers };
 }
 
@@ -52,18 +51,12 @@ function answersOf({ record, sections, outcome, number, ...fields }: Draft) {
   return Object.fromEntries(sections.map(name => [name, outcome === 'clear' ? [] : outcome]));
 }
 
-/** A section is a word or a list, and a finding's problems lie in the list's branch. */
-function problemsIn(issue: z.core.$ZodIssue): [path: string, problem: string][] {
-  if (issue.code === 'invalid_union') return issue.errors.at(-1)?.flatMap(problemsIn) ?? [];
-  return [[issue.path.join('.'), issue.message]];
-}
-
 /** Validates a draft as the check that it becomes, and puts each problem beside its field. */
 export function resolveDraft(draft: Draft): ResolverResult<Draft, HistoryCheck> {
   const { data: check, error } = historyCheck.safeParse(staffCheck(answersOf(draft)));
   const problems = check
     ? futureDateFields(check, new Date(serverNow())).map(path => [path, 'future_date'] as const)
-    : error.issues.flatMap(problemsIn);
+    : error.issues.flatMap(pinpoint).map(({ path, message }) => [path.join('.'), message] as const);
   if (check && problems.length === 0) return { values: check, errors: {} };
 
   const fieldOf = (path: string) =>

@@ -6,7 +6,7 @@ import { detect } from 'jschardet';
 import { Refusal } from '../platform/refusal';
 
 const PIECE_LENGTH = 128 * 1024;
-const ENCODINGS = ['UTF-8', 'windows-1251', 'UTF-16LE'];
+const ENCODINGS = ['ascii', 'UTF-8', 'windows-1251', 'UTF-16LE'];
 
 export function unreadable(cause: string): Refusal {
   return new Refusal('unreadable_stock_file', `${cause}. Nothing was imported.`);

@@ -95,7 +95,8 @@ async function plan(tx: Transaction, batch: Batch, destination: Destination): Pr
 async function store(platform: Platform, tx: Transaction, planned: Change[]): Promise<void> {
   const changes = planned.filter(({ before, after }) => !isDeepStrictEqual(before, after));
   if (changes.length === 0) return;
-  const rows = changes.map(({ after }) => after);
+  // A car that staff have since given a VIN may be met twice: by that, and by its import key.
+  const rows = [...new Map(changes.map(({ after }) => [after.id, after])).values()];
   await saveCars(tx, rows);
   await platform.events.publish(tx, carsChanged, { carIds: rows.map(({ id }) => id) });
 

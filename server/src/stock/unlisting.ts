@@ -29,10 +29,12 @@ export async function findDepartures(
   file: StockFile,
 ): Promise<Departures> {
   const onSale = await db
-    .select({ id: cars.id, key: sql<string>`coalesce(${cars.vin}, ${cars.importKey})` })
+    .select({ id: cars.id, vin: cars.vin, importKey: cars.importKey })
     .from(cars)
     .where(onSaleIn(dealershipId, feed));
-  const missing = onSale.filter(({ key }) => !file.cars.has(key) && !file.rejectedVins.has(key));
+  const isInFile = (key: string | null) =>
+    key && (file.cars.has(key) || file.rejectedVins.has(key));
+  const missing = onSale.filter(({ vin, importKey }) => !isInFile(vin) && !isInFile(importKey));
   if (missing.length <= onSale.length / 2)
     return { carIds: missing.map(({ id }) => id), warnings: [] };
   const share = `${missing.length} of the feed's ${onSale.length} cars`;

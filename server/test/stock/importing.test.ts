@@ -116,6 +116,14 @@ describe('a named feed', () => {
     expect(await send(rows.slice(0, 2), { feed: 'halved' })).toMatchObject({ unlisted: 2 });
   });
 
+  it('still knows a car that staff have given a VIN', async () => {
+    const rows = [{ model: 'Soul' }, ...newRows(2)];
+    await send(rows, { feed: 'named' });
+    const [{ id }] = (await searchCars(staff, { model: 'Soul' })).items;
+    await ok(staff.patch(`/staff/cars/${id}`, { vin: newVin() }));
+    expect(await send(rows, { feed: 'named' })).toMatchObject({ unchanged: 3, unlisted: 0 });
+  });
+
   it('does not relist a car that staff unlisted', async () => {
     const rows = newRows(1);
     await send(rows, { feed: 'overruled' });

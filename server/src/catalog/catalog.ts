@@ -28,10 +28,7 @@ export interface Paging {
 
 /** The cars as this node holds them in memory. For showing only: decisions read the locked row. */
 export class Catalog {
-  private readonly cards = new LRUCache<Listing, Buffer>({
-    max: SERIALISED_CARDS,
-    memoMethod: listing => Buffer.from(JSON.stringify(cardOf(listing, this.photoHosts))),
-  });
+  private readonly cards = new LRUCache<Listing, Buffer>({ max: SERIALISED_CARDS });
 
   private constructor(
     private readonly model: ReadModel,
@@ -60,11 +57,18 @@ export class Catalog {
   }
 
   cardJson(listing: Listing): Buffer {
-    return this.cards.memo(listing);
+    let json = this.cards.get(listing);
+    if (!json) {
+      // `Buffer.from(text)` would cut it from a shared slab, and keep the whole slab alive.
+      const text = JSON.stringify(cardOf(listing, this.photoHosts));
+      json = Buffer.alloc(Buffer.byteLength(text), text);
+      this.cards.set(listing, json);
+    }
+    return json;
   }
 
   pageJson(query: CarFilters & Paging): Buffer {
-    const { items, total, nextCursor } = this.page({ ...query, listed: true });
+    const { items, total, nextCursor } = this.page(query, 'listed');
     const parts: Buffer[] = [PAGE_START];
     for (const listing of items) {
       if (parts.length > 1) parts.push(COMMA);
@@ -75,7 +79,7 @@ export class Catalog {
   }
 
   staffPage(query: StaffCarFilters & Paging) {
-    const page = this.page(query);
+    const page = this.page(query, 'all');
     return { ...page, items: page.items.map(listing => staffCardOf(listing, this.photoHosts)) };
   }
 
@@ -93,19 +97,19 @@ export class Catalog {
    */
   matcher(carIds: Iterable<string>) {
     const index = this.model.current();
-    const among = index.subset(carIds);
+    const among = index.slotsOnSale(carIds);
     return (filters: CarFilters, limit = 1): { total: number; carIds: string[] } => {
-      const onSale = { ...filters, listed: true, status: 'available' } as const;
-      const { items, total } = index.page(onSale, { sort: 'newest', limit }, among);
+      const { items, total } = index.page(filters, { sort: 'newest', limit }, among);
       return { total, carIds: items.map(({ car }) => car.id) };
     };
   }
 
-  private page(query: StaffCarFilters & Paging) {
+  private page(query: StaffCarFilters & Paging, scope: 'listed' | 'all') {
     const { sort, limit, cursor } = query;
     const after = cursor ? positionIn(cursor, sort) : undefined;
     if (after === null) throw invalidField('cursor', 'invalid', 'Not a cursor of this sort order');
-    const { items, total, next } = this.model.current().page(query, { sort, limit, after });
+    const index = this.model.current();
+    const { items, total, next } = index.page(query, { sort, limit, after }, index.slots(scope));
     return { items, total, nextCursor: next && cursorAt(sort, next) };
   }
 }

@@ -24,6 +24,14 @@ const SORTS: Record<CarSort, [Measure, step: 1 | -1]> = {
 /** Up to this many matches, sorting them beats walking a presorted order. */
 const FEW_MATCHES = 128;
 
+/** A bound on the sorted number lets a first page skip the cars that lie before it. */
+function startOf(sort: CarSort, { priceMin, priceMax, yearMax }: StaffCarFilters) {
+  if (sort === 'price_asc' && priceMin !== undefined) return { value: priceMin, id: '' };
+  if (sort === 'price_desc' && priceMax !== undefined) return { value: priceMax + 1, id: '' };
+  if (sort === 'year_desc' && yearMax !== undefined) return { value: yearMax + 1, id: '' };
+  return undefined;
+}
+
 export interface PageRequest {
   sort: CarSort;
   limit: number;
@@ -44,6 +52,7 @@ export class CarIndex {
   private readonly slotById = new Map<string, number>();
   private readonly slotByVin = new Map<string, number>();
   private readonly everySlot = new TypedFastBitSet();
+  private readonly listedSlots = new TypedFastBitSet();
   private readonly postings = new Postings();
   private readonly vocabulary = new Vocabulary();
   private readonly orders: Record<Measure, Ordering<Listing>> = {
@@ -72,26 +81,37 @@ export class CarIndex {
   put(listings: Listing[]): void {
     const placed = listings.map(listing => ({ slot: this.place(listing), item: listing }));
     for (const order of Object.values(this.orders)) order.update(placed);
+    // Every query starts from a copy of it, and it grows by doubling.
+    this.listedSlots.trim();
   }
 
-  page(filters: StaffCarFilters, request: PageRequest, among?: TypedFastBitSet): ListingPage {
-    const matches = this.matching(filters, among ?? this.everySlot);
+  /** Some cars, for `page` to look among. */
+  slots(scope: 'listed' | 'all'): TypedFastBitSet {
+    return scope === 'all' ? this.everySlot : this.listedSlots;
+  }
+
+  slotsOnSale(ids: Iterable<string>): TypedFastBitSet {
+    const slots = new TypedFastBitSet([...ids].flatMap(id => this.slotById.get(id) ?? []));
+    return this.matching({ listed: true, status: 'available' }, slots);
+  }
+
+  page(filters: StaffCarFilters, request: PageRequest, among: TypedFastBitSet): ListingPage {
+    const matches = this.matching(filters, among);
     const total = matches.size();
     const [measure, step] = SORTS[request.sort];
     const order = this.orders[measure];
     const take = total <= FEW_MATCHES ? 'takeFew' : 'take';
-    const slots = order[take](matches, step, request.after, request.limit + 1);
+    const after = request.after ?? startOf(request.sort, filters);
+    const slots = order[take](matches, step, after, request.limit + 1);
     const last = slots.length > request.limit ? slots[request.limit - 1] : undefined;
     return {
-      items: slots.slice(0, request.limit).flatMap(slot => this.listings[slot] ?? []),
+      items: slots
+        .slice(0, request.limit)
+        .map(slot => this.listings[slot])
+        .filter(listing => listing !== undefined),
       total,
       next: last === undefined ? null : order.positionOf(last),
     };
-  }
-
-  /** Some cars, for `page` to look among. */
-  subset(ids: Iterable<string>): TypedFastBitSet {
-    return new TypedFastBitSet([...ids].flatMap(id => this.slotById.get(id) ?? []));
   }
 
   private matching(filters: StaffCarFilters, among: TypedFastBitSet): TypedFastBitSet {
@@ -126,6 +146,7 @@ export class CarIndex {
     this.ids[slot] = id;
     this.slotById.set(id, slot);
     this.everySlot.add(slot);
+    this.listedSlots[listing.car.listed ? 'add' : 'remove'](slot);
 
     const previousVin = previous?.car.vin;
     if (previousVin && this.slotByVin.get(previousVin) === slot) this.slotByVin.delete(previousVin);

@@ -2,7 +2,7 @@ import type { CarSort } from '@car-marketplace/contract/catalog/values';
 
 import type { Position } from './ordering';
 
-const CURSOR = /^([a-z_]+)\.(\d{1,15})\.([\da-f-]{36})$/;
+const CURSOR = /^([a-z_]+)\.(-?\d{1,15})\.([\da-f-]{36})$/;
 
 /** A cursor names the last car's place in the order, so it outlives changes to the stock. */
 export function cursorAt(sort: CarSort, { value, id }: Position): string {

@@ -2,7 +2,7 @@ import { TypedFastBitSet } from 'typedfastbitset';
 
 import { countLeading } from './binarySearch';
 
-const CHECKPOINTS = 64;
+const CHECKPOINTS = 128;
 
 /** A place in an order: ties on the value are broken by the car's id. */
 export interface Position {
@@ -47,13 +47,13 @@ export class Ordering<T> {
       const start = this.countBefore({ value: min, id: '' });
       const checkpoint = Math.floor(start / stride);
       matches.difference(this.checkpoint(checkpoint, stride));
-      for (const slot of this.slots.subarray(checkpoint * stride, start)) matches.remove(slot);
+      this.dropPlaces(matches, checkpoint * stride, start);
     }
     if (max !== undefined) {
       const end = this.countBefore({ value: max + 1, id: '' });
       const checkpoint = Math.ceil(end / stride);
       matches.intersection(this.checkpoint(checkpoint, stride));
-      for (const slot of this.slots.subarray(end, checkpoint * stride)) matches.remove(slot);
+      this.dropPlaces(matches, end, Math.min(checkpoint * stride, this.slots.length));
     }
   }
 
@@ -93,6 +93,11 @@ export class Ordering<T> {
     const { slots } = this;
     const limit = Number(inclusive);
     return countLeading(slots.length, place => this.compare(slots[place] ?? 0, value, id) < limit);
+  }
+
+  private dropPlaces(matches: TypedFastBitSet, from: number, to: number): void {
+    const { slots } = this;
+    for (let place = from; place < to; place++) matches.remove(slots[place] ?? 0);
   }
 
   private removePlaces(places: number[]): void {

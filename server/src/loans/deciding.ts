@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { ageOf } from '@car-marketplace/contract/identity/age';
 import { burdenWith } from '@car-marketplace/contract/lenders/matching';
 import { quoteFor, requestFor } from '@car-marketplace/contract/lenders/quote';
 import type { ApplicationAnswers, ApplicationForm } from '@car-marketplace/contract/loans/forms';
@@ -14,7 +15,7 @@ import type { Programme } from '@car-marketplace/contract/lenders/records';
 
 import type { Listing } from '../catalog/listing';
 import { lockReport } from '../history/reading';
-import { ageOf, type VerifiedPerson } from '../identity/person';
+import type { VerifiedPerson } from '../identity/person';
 import { loadProgrammes } from '../lenders/programmes';
 import type { Platform } from '../platform/platform';
 import { invalidField, Refusal } from '../platform/refusal';

@@ -5,12 +5,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { extractText } from 'unpdf';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { moneyInWords, percentInWords } from '../../src/loans/contract/figures';
 import { verifyEvidence } from '../../src/loans/evidenceFile';
 import { ok, outcome } from '../support/client';
+import { pdfPages } from '../support/pdfPages';
 import { useLoanDesk } from './desk';
 import { checkHistory, CODE, DAY, enterCode, selectOffer, WRONG_CODE } from './flow';
 
@@ -24,7 +24,7 @@ const russianDate = date => date.split('-').reverse().join('.');
 
 async function contractOf(buyer, loan) {
   const pdf = await ok(buyer.get(`/loans/${loan.id}/contract`));
-  const pages = (await extractText(new Uint8Array(pdf))).text.map(oneLine);
+  const pages = (await pdfPages(pdf)).map(oneLine);
   return { pdf, pages, text: pages.join(' ') };
 }
 

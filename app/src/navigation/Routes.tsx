@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useUser } from '../context/session';
 import { toast } from '../context/toasts';
@@ -14,6 +14,7 @@ import { useColors, useScheme } from '../theme';
 import { type Entry, mountable } from './entries';
 import { Header } from './Header';
 import { linking } from './linking';
+import { Pushes } from './Pushes';
 import { screens, tabs } from './registry';
 import { Tabs } from './Tabs';
 
@@ -37,6 +38,7 @@ export function Routes() {
   const user = useUser();
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef();
+  const [isReady, setReady] = useState(false);
 
   useEffect(
     () =>
@@ -50,7 +52,12 @@ export function Routes() {
   );
 
   return (
-    <NavigationContainer ref={navigation} theme={theme} linking={linking}>
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      onReady={() => setReady(true)}
+    >
       <RootStack.Navigator screenOptions={{ header: props => <Header {...props} /> }}>
         <RootStack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
         {mountedScreens.map(({ name, access, title, header, component }) => (
@@ -66,6 +73,7 @@ export function Routes() {
           />
         ))}
       </RootStack.Navigator>
+      {isReady && <Pushes navigation={navigation} />}
     </NavigationContainer>
   );
 }

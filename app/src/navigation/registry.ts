@@ -188,6 +188,14 @@ export const screens: { [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> }
     title: 'profile.details',
     load: async () => (await import('../screens/profile/EditProfileScreen')).EditProfileScreen,
   },
+  NotificationSettings: {
+    path: 'profile/notifications',
+    access: 'user',
+    title: 'notifications.title',
+    load: async () =>
+      (await import('../screens/notifications/NotificationSettingsScreen'))
+        .NotificationSettingsScreen,
+  },
   Staff: {
     path: 'staff',
     access: 'staff',

@@ -37,6 +37,7 @@ export type ScreenRoutes = {
   DeskSellRequest: { requestId: string };
   BookingDesk: undefined;
   EditProfile: undefined;
+  NotificationSettings: undefined;
   Staff: undefined;
   Stock: undefined;
   PublishCar: undefined;

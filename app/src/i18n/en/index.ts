@@ -7,6 +7,7 @@ export { history } from './history';
 export { historyDesk } from './historyDesk';
 export { lending } from './lending';
 export { loan } from './loan';
+export { notifications } from './notifications';
 export { photos } from './photos';
 export { profile } from './profile';
 export { selling } from './selling';

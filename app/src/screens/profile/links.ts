@@ -11,6 +11,7 @@ export const recordLinks: ScreenLink[] = [
   { screen: 'Garage', icon: 'car-outline', title: 'garage.title' },
   { screen: 'Bookings', icon: 'calendar-check-outline', title: 'bookings.mine' },
   { screen: 'Loans', icon: 'bank-outline', title: 'loan.list.title' },
+  { screen: 'NotificationSettings', icon: 'bell-outline', title: 'notifications.title' },
 ];
 
 /** Open to guests too. */

@@ -1,0 +1,37 @@
+import type { PushContent, PushTopic } from '@car-marketplace/contract/notifications/records';
+import type { QueryKey } from '@tanstack/react-query';
+
+import { carKeys } from '../hooks/catalog';
+import { allOwnerKeys } from '../hooks/ownerKeys';
+import type { RootRoutes } from './types';
+
+type Destination = { [Name in keyof RootRoutes]: [Name, RootRoutes[Name]] }[keyof RootRoutes];
+
+interface Target {
+  /** The screen that a tap opens. */
+  opens: Destination;
+  /** The queries that the news makes out of date. */
+  refreshes?: readonly QueryKey[];
+  /** Not announced to a user who is looking at that screen. */
+  quietOnScreen?: true;
+}
+
+const TARGETS: { [Topic in PushTopic]: (content: PushContent & { topic: Topic }) => Target } = {
+  searches: ({ carId }) => ({ opens: ['CarDetails', { carId }], refreshes: [carKeys.searches] }),
+  offers: ({ sellRequestId: requestId }) => ({
+    opens: ['SellRequest', { requestId }],
+    refreshes: allOwnerKeys,
+  }),
+  bookings: () => ({ opens: ['Bookings', undefined], refreshes: allOwnerKeys }),
+
+  tows: () => ({ opens: ['Tabs', { screen: 'Service' }] }),
+
+  chat: () => ({ opens: ['Tabs', { screen: 'Chat' }], quietOnScreen: true }),
+
+  auctions: () => ({ opens: ['Tabs', { screen: 'Catalog' }] }),
+};
+
+export function targetOf<Topic extends PushTopic>(content: PushContent & { topic: Topic }): Target {
+  const topic: Topic = content.topic;
+  return TARGETS[topic](content);
+}

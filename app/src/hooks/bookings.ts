@@ -41,7 +41,7 @@ export function useSlots(dealershipId: string, query: SlotQuery) {
 }
 
 export function useBookings() {
-  useRefreshOnPush('bookings');
+  useRefreshOnPush(ownerKeys.bookings);
   return useQuery({ ...keptOffline, queryKey: ownerKeys.bookings, queryFn: bookings.list });
 }
 

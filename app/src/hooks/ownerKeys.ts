@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type QueryKey, useQueryClient } from '@tanstack/react-query';
 
 import { useSocketEvent } from './socket';
 
@@ -14,10 +14,10 @@ export const ownerKeys = {
 export const allOwnerKeys = Object.values(ownerKeys);
 
 /** Keeps a screen in step with what staff do while the client is looking at it. */
-export function useRefreshOnPush(topic: 'offers' | 'bookings'): void {
+export function useRefreshOnPush(queryKey: QueryKey): void {
   const queryClient = useQueryClient();
-  const queryKey = topic === 'offers' ? ownerKeys.sellRequests : ownerKeys.bookings;
-  useSocketEvent('push.new', ({ push }) => {
-    if (push.content.topic === topic) void queryClient.invalidateQueries({ queryKey });
+  useSocketEvent('push.new', ({ push: { content } }) => {
+    if (content.topic !== 'offers' && content.topic !== 'bookings') return;
+    void queryClient.invalidateQueries({ queryKey });
   });
 }

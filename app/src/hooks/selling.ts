@@ -14,12 +14,12 @@ import { useWrite, type WriteOptions } from './write';
 const refreshes = allOwnerKeys;
 
 export function useSellRequests() {
-  useRefreshOnPush('offers');
+  useRefreshOnPush(ownerKeys.sellRequests);
   return useQuery({ ...keptOffline, queryKey: ownerKeys.sellRequests, queryFn: selling.list });
 }
 
 export function useSellRequest(id: string) {
-  useRefreshOnPush('offers');
+  useRefreshOnPush(ownerKeys.sellRequests);
   return useQuery({ queryKey: [...ownerKeys.sellRequests, id], queryFn: () => selling.read(id) });
 }
 

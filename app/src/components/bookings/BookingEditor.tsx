@@ -14,7 +14,8 @@ import { useT } from '../../i18n';
 import { failedWith } from '../../services/failure';
 import { OwnedCarField } from '../garage/OwnedCarField';
 import { WriteError } from '../shell/WriteError';
-import { Button, Card, EmptyState, Loaded, Screen, Select, Stack, Text } from '../ui';
+import { Button, Card, EmptyState, Loaded, Screen, Stack, Text } from '../ui';
+import { DealershipField } from './DealershipField';
 import { SlotField } from './SlotField';
 
 interface BookingEditorProps {
@@ -57,10 +58,12 @@ function Form(props: BookingEditorProps & { dealerships: Dealership[] }) {
   const t = useT();
   const cityName = useCityName();
   const home = useUser()?.city;
-  const nearby = dealerships.find(({ city }) => home === city || home === cityName(city));
+  const likely = dealerships.find(
+    ({ city }) => dealerships.length === 1 || home === city || home === cityName(city),
+  );
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(bookingForm),
-    defaultValues: { dealershipId: nearby?.id, slotStart: '', ...visit },
+    defaultValues: { dealershipId: likely?.id, slotStart: '', ...visit },
   });
   const car = useController({ control, name: 'carRef' });
   const place = useController({ control, name: 'dealershipId' });
@@ -98,15 +101,10 @@ function Form(props: BookingEditorProps & { dealerships: Dealership[] }) {
               error={car.fieldState.error && t('bookings.pickCar')}
             />
           )}
-          <Select
-            label={t('bookings.dealership')}
-            hint={dealership && `${cityName(dealership.city)}, ${dealership.address}`}
+          <DealershipField
+            dealerships={dealerships}
+            value={dealership}
             error={place.fieldState.error && t('bookings.pickDealership')}
-            options={dealerships.map(({ id, name, city }) => ({
-              value: id,
-              label: name.includes(cityName(city)) ? name : `${cityName(city)}: ${name}`,
-            }))}
-            value={place.field.value}
             onChange={id => {
               place.field.onChange(id);
               slot.field.onChange('');

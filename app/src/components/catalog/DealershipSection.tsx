@@ -1,7 +1,6 @@
 import type { Dealership } from '@car-marketplace/contract/dealerships/records';
 
 import { useDealership } from '../../hooks/dealerships';
-import { useDial } from '../../hooks/dial';
 import { useCityName } from '../../hooks/reference';
 import { useT } from '../../i18n';
 import { PhoneRow } from '../shell/PhoneRow';
@@ -20,17 +19,14 @@ export function DealershipSection({ dealershipId }: { dealershipId: string }) {
 
 function DealershipRows({ dealership }: { dealership: Dealership }) {
   const t = useT();
-  const dial = useDial();
   const cityName = useCityName();
   const { name, city, address, phone, opensHour, closesHour } = dealership;
   return (
     <RowGroup>
       <ListRow icon="storefront-outline" title={name} subtitle={`${cityName(city)}, ${address}`} />
-      <ListRow
-        icon="phone-outline"
-        title={phone}
+      <PhoneRow
+        phone={phone}
         subtitle={t('catalog.openDaily', { opens: opensHour, closes: closesHour })}
-        onPress={() => dial(phone)}
       />
     </RowGroup>
   );

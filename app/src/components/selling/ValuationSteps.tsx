@@ -47,6 +47,7 @@ export function CarStep() {
       {(owned.length > 0 || !!ownedCarId) && (
         <Select
           label={t('selling.fromGarage')}
+          placeholder={t('garage.optional')}
           options={owned
             .map(car => ({ value: car.id, label: factLine(carWithYear(car), car.plate) }))
             .concat(ownedCarId ? { value: '', label: t('selling.anotherCar') } : [])}
@@ -55,8 +56,8 @@ export function CarStep() {
         />
       )}
       {!ownedCarId && <MakeAndModelFields />}
-      <TrimField />
       {!ownedCarId && <YearField />}
+      <TrimField />
     </>
   );
 }

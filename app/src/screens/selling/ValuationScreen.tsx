@@ -60,6 +60,8 @@ function Questionnaire({ onMyCars, onValued }: QuestionnaireProps) {
 
   return (
     <Screen
+      // Each step opens scrolled to its top.
+      key={step.name}
       title={t('shell.tabs.Sell')}
       action={
         <Button

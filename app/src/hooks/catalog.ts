@@ -2,6 +2,7 @@ import type { Car, CarFilters } from '@car-marketplace/contract/catalog/records'
 import {
   type InfiniteData,
   type QueryClient,
+  type QueryKey,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -73,11 +74,12 @@ export function useCarFacets() {
 }
 
 function listedCar(client: QueryClient, id: string): Car | undefined {
+  const loadedAt = (key: QueryKey) => client.getQueryState(key)?.dataUpdatedAt ?? 0;
   return client
     .getQueriesData<InfiniteData<CarPage<Car>>>({ queryKey: carKeys.searches })
+    .sort(([a], [b]) => loadedAt(b) - loadedAt(a))
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap(page => page.items)
-    .reverse()
     .find(car => car.id === id);
 }
 

@@ -22,6 +22,7 @@ export const stock = {
   openOther: 'Open that car',
   checkFields: 'Check the marked fields',
   held: 'Its status, price, VIN and listing cannot change until then.',
+  errors: { unreadable_stock_file: 'This stock file cannot be read. Nothing was changed.' },
   hold: {
     lot: 'Held until its auction ends',
     win: 'Held for the auction’s winner until the sale is settled',

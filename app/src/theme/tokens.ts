@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { PixelRatio, type TextStyle } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, gutter: 16 } as const;
 
@@ -12,6 +12,9 @@ export const size = {
   /** The app keeps a phone's width on a tablet or a desktop. */
   column: 480,
 } as const;
+
+/** Room for some words: it grows with the user's text size, so a wrapping row breaks in time. */
+export const textRoom = (points: number) => points * PixelRatio.getFontScale();
 
 export const typography = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.5 },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useCityName } from '../../hooks/reference';
 import { useFormat, useT } from '../../i18n';
-import { radius, space, themed } from '../../theme';
+import { radius, space, textRoom, themed } from '../../theme';
 import { carTitle, factLine } from '../../utils/cars';
 import { HistoryBadge } from '../history/HistoryBadge';
 import { Card, Icon, Row, Skeleton, Stack, Text } from '../ui';
@@ -27,8 +27,8 @@ export function CarCard({ car, onOpen }: CarCardProps) {
     <Card testID="car-card" padded={false} onPress={() => onOpen(car)} style={styles.card}>
       <CarPhoto car={car} style={[styles.photo, car.status === 'sold' && styles.faded]} />
       <View style={styles.body}>
-        <Row top>
-          <Text variant="subheading" numberOfLines={2} style={styles.fill}>
+        <Row top wrap>
+          <Text variant="subheading" numberOfLines={2} style={styles.title}>
             {carTitle(car)}
           </Text>
           <Text variant="subheading" color="accent" style={styles.price}>
@@ -93,9 +93,9 @@ const useStyles = themed(colors => ({
   blank: { backgroundColor: colors.border },
   blankBody: { padding: space.lg },
   body: { gap: 2, padding: space.md },
-  fill: { flex: 1 },
-  price: { maxWidth: '60%', fontWeight: '800' },
-  version: { flex: 1, minWidth: 48 },
+  title: { flexGrow: 1, flexBasis: textRoom(110) },
+  price: { fontWeight: '800' },
+  version: { flex: 1, minWidth: textRoom(40) },
   monthly: { flexShrink: 1, textAlign: 'right' },
   strip: {
     overflow: 'hidden',

@@ -3,7 +3,6 @@ import type { Dealership } from '@car-marketplace/contract/dealerships/records';
 import { useDealership } from '../../hooks/dealerships';
 import { useCityName } from '../../hooks/reference';
 import { useT } from '../../i18n';
-import { PhoneRow } from '../shell/PhoneRow';
 import { CardsSkeleton, ListRow, Loaded, RowGroup, Section } from '../ui';
 
 export function DealershipSection({ dealershipId }: { dealershipId: string }) {

@@ -6,6 +6,7 @@ import { useCarCount, useCarFacets } from '../../hooks/catalog';
 import { useCityName } from '../../hooks/reference';
 import { useSettled } from '../../hooks/settled';
 import { useFormat, useT } from '../../i18n';
+import { textRoom } from '../../theme';
 import {
   AmountField,
   Button,
@@ -195,5 +196,5 @@ function BuildFilters({ filters, onChange }: FiltersProps) {
   );
 }
 
-// Two to a line, or one where a narrow phone would cut a price short.
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 132 } });
+// Two to a line, or one where a narrow phone or large text would cut a price short.
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: textRoom(132) } });

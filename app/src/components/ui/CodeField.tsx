@@ -6,7 +6,7 @@ import { Field, type FieldProps, useFieldStyles } from './Field';
 import { Text } from './Text';
 
 const CELLS = [0, 1, 2, 3, 4, 5];
-export const CODE_LENGTH = CELLS.length;
+const CODE_LENGTH = CELLS.length;
 
 interface CodeFieldProps extends FieldProps {
   value: string;

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, type Ref, use, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,7 +33,7 @@ export function Screen(props: ScreenProps) {
   const { onRefresh, onScroll, scrollRef } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const bottomInset = use(TabBarLayoutContext) === undefined ? insets.bottom : 0;
   const refreshControl = usePullToRefresh(onRefresh);
   const frame = useRef<View>(null);
   // The keyboard is measured from the top of the window, and a header pushes the screen down.

@@ -34,10 +34,12 @@ export function Sheet(props: SheetProps) {
     <View style={styles.top}>
       <View style={styles.grip} />
       <Row>
-        <Text role="heading" variant="heading" style={styles.fill}>
-          {title}
-        </Text>
-        {action}
+        <Row grow spread wrap gap="xs">
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          {action}
+        </Row>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
       {header}
@@ -82,6 +84,7 @@ export function Sheet(props: SheetProps) {
 
 const useStyles = themed(colors => ({
   fill: { flex: 1 },
+  title: { flexShrink: 1 },
   sheet: {
     overflow: 'hidden',
     borderTopLeftRadius: radius.sheet,

@@ -4,7 +4,7 @@ export { Button, IconButton } from './Button';
 export { Buttons } from './Buttons';
 export { Card, RowGroup, Section } from './Card';
 export { Chip, ChipGroup, ChoiceField, type Option } from './Chips';
-export { CODE_LENGTH, CodeField } from './CodeField';
+export { CodeField } from './CodeField';
 export { ConfirmButton } from './ConfirmButton';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DateField } from './DateField';

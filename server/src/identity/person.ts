@@ -25,8 +25,6 @@ export const verifiedPerson = z.object({
 });
 export type VerifiedPerson = z.infer<typeof verifiedPerson>;
 
-export { ageOf };
-
 const portalDate = z
   .string()
   .transform(date => date.split('.').reverse().join('-'))

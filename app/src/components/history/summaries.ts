@@ -104,7 +104,7 @@ function usage(report: VinReport, words: Wording): Summary {
   return {
     check: report.checks.usage,
     standing: kinds.every(kind => kind === 'leasing') ? 'plain' : 'warning',
-    text: kinds.map(kind => words.t(`history.usage.kinds.${kind}`)).join(', '),
+    text: kinds.map(kind => words.t(`history.usage.kinds.${kind}`)).join(' · '),
   };
 }
 

@@ -62,7 +62,7 @@ export const history = {
   stateHints: {
     unavailable: 'The source did not answer. That does not mean there is nothing to find.',
     not_checked: 'No source has been asked yet. That does not mean there is nothing to find.',
-    stale: 'This answer is over {{days}} days old, and a new record may have appeared since.',
+    stale: 'This answer is over {{days}} days old, and things may have changed since.',
   },
   accidents: {
     count_one: '{{count}} accident',

@@ -65,7 +65,7 @@ export function avtocodFormat(now: Date) {
       restrict: group({ number: word }),
     }),
   });
-  const pledgeEvent = { date: group({ event: day }), number: word, type: word, in_pledge: flag };
+  const pledgeEvent = { date: group({ event: day }), number: word, type: word };
   const codes = z
     .array(z.union([z.string(), z.number()]).nullable())
     .max(50)
@@ -89,7 +89,7 @@ export function avtocodFormat(now: Date) {
       registration_actions: restrictions,
       registration_actions_archive: restrictions,
     }),
-    pledges: group({ date, items: items(pledgeEvent) }),
+    pledges: group({ date, items: items({ ...pledgeEvent, in_pledge: flag }) }),
     pledges_online: group({ date, in_pledge: flag, items: items(pledgeEvent) }),
     pledges_nbki: group({ date, items: items({ in_pledge: flag }) }),
     stealings: group({

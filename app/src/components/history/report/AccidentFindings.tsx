@@ -57,8 +57,9 @@ function AccidentEntry({ accident }: { accident: Accident }) {
 }
 
 export function AccidentFindings({ report }: { report: VinReport }) {
+  const severe = report.accidents.filter(({ severity }) => severity === 'severe');
   return (
-    <NewestFirst items={report.accidents} atFirst={3}>
+    <NewestFirst items={report.accidents} atFirst={3} pinned={severe.slice(-3)}>
       {accident => <AccidentEntry key={accident.id} accident={accident} />}
     </NewestFirst>
   );

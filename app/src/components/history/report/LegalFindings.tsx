@@ -38,13 +38,12 @@ function RisksOfType({ type, report }: { type: LegalRiskType; report: VinReport 
   const check = report.checks[type];
   const risks = report.legalRisks.filter(risk => risk.type === type);
   const active = risks.filter(risk => risk.active);
-  const lifted = risks.filter(risk => !risk.active);
 
   function summary(): Summary {
     if (active.length > 0)
       return { check, standing: 'danger', text: words.t('history.legal.active') };
-    if (lifted.length === 0 || doubtOf(check)) return emptySummary(check, words, 'good');
-    const text = words.t('history.legal.liftedSummary', { count: lifted.length });
+    if (risks.length === 0 || doubtOf(check)) return emptySummary(check, words, 'good');
+    const text = words.t('history.legal.liftedSummary', { count: risks.length });
     return { check, standing: 'good', text };
   }
 
@@ -55,8 +54,7 @@ function RisksOfType({ type, report }: { type: LegalRiskType; report: VinReport 
         title={words.t(`history.legal.types.${type}`)}
         summary={summary()}
       />
-      {/* The active ones come first, and are never folded away. */}
-      <NewestFirst items={[...lifted, ...active]} atFirst={active.length + 2}>
+      <NewestFirst items={risks} atFirst={2} pinned={active}>
         {risk => <RiskEntry key={risk.id} risk={risk} />}
       </NewestFirst>
     </>

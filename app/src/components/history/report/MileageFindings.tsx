@@ -9,19 +9,16 @@ import { Finding, Footnote } from './Finding';
 import { MileageChart } from './MileageChart';
 import { NewestFirst } from './NewestFirst';
 
-const READINGS_AT_FIRST = 3;
-const MAX_READINGS_AT_FIRST = 10;
+const MAX_PINNED = 6;
 
 export function MileageFindings({ report: { mileage } }: { report: VinReport }) {
   const { t, format, sourceNames } = useWording();
   const { readings, verdict } = mileage;
   const tone = verdict === 'rollback' ? 'error' : 'warning';
-  // The list reaches back to the reading before the first doubtful one, which shows the fall.
-  const firstDoubt = readings.findIndex(({ doubtful }) => doubtful);
-  const atFirst =
-    firstDoubt < 0
-      ? READINGS_AT_FIRST
-      : Math.min(readings.length - firstDoubt + 1, MAX_READINGS_AT_FIRST);
+  // A doubtful reading makes sense only beside the one before it.
+  const pinned = readings
+    .filter((reading, position) => reading.doubtful || readings[position + 1]?.doubtful)
+    .slice(0, MAX_PINNED);
   if (readings.length === 0) return null;
   return (
     <>
@@ -29,7 +26,7 @@ export function MileageFindings({ report: { mileage } }: { report: VinReport }) 
         <Text variant="small">{t(`history.mileage.explanations.${verdict}`)}</Text>
         <MileageChart readings={readings} doubtInk={tone} />
       </Stack>
-      <NewestFirst items={readings} atFirst={atFirst}>
+      <NewestFirst items={readings} atFirst={3} pinned={pinned}>
         {({ id, date, mileageKm, doubtful, sources }) => (
           <Finding key={id}>
             <Row spread wrap>

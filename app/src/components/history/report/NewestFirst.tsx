@@ -10,16 +10,26 @@ interface NewestFirstProps<Item> {
   /** Oldest first, as a report lists them. */
   items: readonly Item[];
   atFirst: number;
+  /** Never folded away, however old. */
+  pinned?: readonly Item[];
   children: (item: Item, isLast: boolean) => ReactNode;
 }
 
 /** The latest few of a list, and the rest on request, so that a long history opens at once. */
-export function NewestFirst<Item>({ items, atFirst, children }: NewestFirstProps<Item>) {
+export function NewestFirst<Item>({
+  items,
+  atFirst,
+  pinned = [],
+  children,
+}: NewestFirstProps<Item>) {
   const t = useT();
   const [asked, setAsked] = useState(atFirst);
+  const unfolded = items.filter(
+    (item, position) => position >= items.length - asked || pinned.includes(item),
+  );
   // A button that hides one row takes as much room as the row.
-  const count = items.length <= asked + 1 ? items.length : asked;
-  const shown = items.slice(items.length - count).reverse();
+  const shown = (items.length - unfolded.length > 1 ? unfolded : [...items]).reverse();
+  const count = shown.length;
   return (
     <View>
       {shown.map((item, position) => children(item, position === count - 1))}

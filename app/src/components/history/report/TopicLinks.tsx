@@ -1,11 +1,14 @@
 import type { VinReport } from '@car-marketplace/contract/history/records';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { size, space, tones } from '../../../theme';
 import { Icon, Row, Text, Touchable } from '../../ui';
 import { STANDING_LOOKS, type Topic, TOPIC_ICONS, TOPICS } from '../looks';
 import { summarise } from '../summaries';
 import { useWording } from '../wording';
+
+/** With large text, the two columns become one. */
+const NARROWEST_LINK = 120;
 
 interface TopicLinksProps {
   report: VinReport;
@@ -15,6 +18,7 @@ interface TopicLinksProps {
 /** The report's contents: how each topic stands, and a way to jump to it. */
 export function TopicLinks({ report, onOpen }: TopicLinksProps) {
   const words = useWording();
+  const { fontScale } = useWindowDimensions();
   return (
     <Row wrap gap="xs" style={styles.links}>
       {TOPICS.map(topic => {
@@ -25,7 +29,7 @@ export function TopicLinks({ report, onOpen }: TopicLinksProps) {
           <Touchable
             key={topic}
             aria-label={`${title}: ${text}`}
-            style={styles.link}
+            style={[styles.link, { minWidth: NARROWEST_LINK * fontScale }]}
             onPress={() => onOpen(topic)}
           >
             <Icon

@@ -35,7 +35,7 @@ function readAccidents({ accidents }: AvtocodReport): BlockReading[] {
   }));
   // The flag covers insurers' claims too, so it stands for a police record only without them.
   const police = claims?.length
-    ? (recorded ?? undefined)
+    ? recorded
     : flagged<FindingOf<'accidents'>>(recorded, has_accidents, { date: null });
   // The flag is also lowered when only the insurers answered.
   const isAnswered =

@@ -36,10 +36,23 @@ const FONT_FAMILY = Platform.select({
   web: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif',
 });
 
-export function ChartLabel(props: TextProps) {
+export function translated(x: number, y: number): string {
+  return `translate(${x} ${y})`;
+}
+
+interface ChartLabelProps extends Pick<
+  TextProps,
+  'children' | 'textAnchor' | 'fontWeight' | 'fill'
+> {
+  x: number;
+  y: number;
+}
+
+export function ChartLabel({ x, y, ...props }: ChartLabelProps) {
   const colors = useColors();
   return (
     <SvgText
+      transform={translated(x, y)}
       fontFamily={FONT_FAMILY}
       fontSize={11}
       textAnchor="middle"

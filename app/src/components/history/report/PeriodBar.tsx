@@ -7,7 +7,7 @@ import { G, Path, Rect } from 'react-native-svg';
 import { useT } from '../../../i18n';
 import { type ColorName, tones, useColors } from '../../../theme';
 import { USAGE_LOOKS } from '../looks';
-import { ChartFrame, ChartLabel } from './ChartFrame';
+import { ChartFrame, ChartLabel, translated } from './ChartFrame';
 
 const BAR = 22;
 const CAPTION = 20;
@@ -45,11 +45,17 @@ export function PeriodBar({ report: { owners, usage, asOf } }: { report: VinRepo
 
   function drawLane({ title, fill, isNumbered, periods }: Lane, row: number, width: number) {
     return (
-      <G key={title} transform={`translate(0 ${row * LANE})`}>
+      <G key={title} transform={translated(0, row * LANE)}>
         <ChartLabel x={0} y={CAPTION - 6} textAnchor="start">
           {title}
         </ChartLabel>
-        <Rect y={CAPTION} width={width} height={BAR} rx={6} fill={colors.muted} />
+        <Rect
+          transform={translated(0, CAPTION)}
+          width={width}
+          height={BAR}
+          rx={6}
+          fill={colors.muted}
+        />
         {periods.map(({ id, from, to }, position) => {
           if (!from) return null;
           const x = time.at(from) * width;
@@ -57,8 +63,7 @@ export function PeriodBar({ report: { owners, usage, asOf } }: { report: VinRepo
           return (
             <Fragment key={id}>
               <Rect
-                x={Math.min(x, width - span)}
-                y={CAPTION}
+                transform={translated(Math.min(x, width - span), CAPTION)}
                 width={span}
                 height={BAR}
                 rx={6}

@@ -3,6 +3,7 @@ import type { Dealership } from '@car-marketplace/contract/dealerships/records';
 import { useDealership } from '../../hooks/dealerships';
 import { useCityName } from '../../hooks/reference';
 import { useT } from '../../i18n';
+import { PhoneRow } from '../shell/PhoneRow';
 import { CardsSkeleton, ListRow, Loaded, RowGroup, Section } from '../ui';
 
 export function DealershipSection({ dealershipId }: { dealershipId: string }) {

@@ -10,7 +10,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLanguage, useT } from '../i18n';
 import { bookingDesk, bookings } from '../services/bookings';
 import { keptOffline } from '../services/offlineCache';
-import { allOwnerKeys, ownerKeys, useRefreshOnPush } from './ownerKeys';
+import { allOwnerKeys, ownerKeys } from './ownerKeys';
 import { useWrite, type WriteOptions } from './write';
 
 const DESK_REFRESH_MS = 30_000;
@@ -41,7 +41,6 @@ export function useSlots(dealershipId: string, query: SlotQuery) {
 }
 
 export function useBookings() {
-  useRefreshOnPush(ownerKeys.bookings);
   return useQuery({ ...keptOffline, queryKey: ownerKeys.bookings, queryFn: bookings.list });
 }
 

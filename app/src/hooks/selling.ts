@@ -8,18 +8,16 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { keptOffline } from '../services/offlineCache';
 import { sellDesk, selling } from '../services/selling';
-import { allOwnerKeys, ownerKeys, useRefreshOnPush } from './ownerKeys';
+import { allOwnerKeys, ownerKeys } from './ownerKeys';
 import { useWrite, type WriteOptions } from './write';
 
 const refreshes = allOwnerKeys;
 
 export function useSellRequests() {
-  useRefreshOnPush(ownerKeys.sellRequests);
   return useQuery({ ...keptOffline, queryKey: ownerKeys.sellRequests, queryFn: selling.list });
 }
 
 export function useSellRequest(id: string) {
-  useRefreshOnPush(ownerKeys.sellRequests);
   return useQuery({ queryKey: [...ownerKeys.sellRequests, id], queryFn: () => selling.read(id) });
 }
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { authErrors } from './auth/errors';
 import { bookingErrors } from './bookings/errors';
 import { catalogErrors } from './catalog/errors';
+import { chatErrors } from './chat/errors';
 import { garageErrors } from './garage/errors';
 import { identityErrors } from './identity/errors';
 import { lenderErrors } from './lenders/errors';
@@ -32,6 +33,7 @@ export const ERROR_STATUS = {
   ...authErrors,
   ...bookingErrors,
   ...catalogErrors,
+  ...chatErrors,
   ...garageErrors,
   ...identityErrors,
   ...lenderErrors,

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { message, newMessage, thread, threadAddress } from './chat/records';
 import { errorReply } from './errors';
 import { push } from './notifications/records';
+import { id } from './values';
 
 export const SOCKET_PATH = '/ws';
 export const MAX_FRAME_BYTES = 32 * 1024;
@@ -15,6 +17,9 @@ export const CLOSED_UNAUTHENTICATED = 4401;
  */
 export const clientEvents = {
   auth: z.object({ accessToken: z.string().max(1000) }),
+  /** Answered by `message.new` or `error`, with the same `clientId`. */
+  'message.send': newMessage,
+  typing: threadAddress,
 };
 
 /** What the server sends. */
@@ -22,6 +27,10 @@ export const serverEvents = {
   ready: z.object({}),
   /** A frame was refused. `clientId` is that frame's, if it had one. */
   error: errorReply.extend({ clientId: z.string().optional() }),
+  'message.new': z.object({ message }),
+  /** After every message, and when staff close the thread. */
+  'thread.status': z.object({ thread }),
+  typing: z.object({ threadId: id, fromExpert: z.boolean() }),
   'push.new': z.object({ push }),
 };
 

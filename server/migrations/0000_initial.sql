@@ -84,6 +84,27 @@ CREATE TABLE "cars" (
 	CONSTRAINT "cars_hold_fits_status" CHECK ("cars"."hold_kind" is null or "cars"."status" = case "cars"."hold_kind" when 'lot' then 'available' else 'reserved' end)
 );
 --> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"from_expert" boolean NOT NULL,
+	"text" text NOT NULL,
+	"image_url" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chat_threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"topic" text NOT NULL,
+	"status" text NOT NULL,
+	"status_since" timestamp (3) with time zone NOT NULL,
+	"message_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "dealerships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -298,6 +319,9 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_service_job_id_service_jobs_id_fk" FOREIGN KEY ("service_job_id") REFERENCES "public"."service_jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cars" ADD CONSTRAINT "cars_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_thread_id_chat_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."chat_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "owned_cars" ADD CONSTRAINT "owned_cars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_checks" ADD CONSTRAINT "history_checks_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history_checks" ADD CONSTRAINT "history_checks_retracted_by_users_id_fk" FOREIGN KEY ("retracted_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -321,6 +345,10 @@ CREATE INDEX "bookings_dealership_id_slot_start_index" ON "bookings" USING btree
 CREATE INDEX "bookings_status_slot_end_index" ON "bookings" USING btree ("status","slot_end");--> statement-breakpoint
 CREATE UNIQUE INDEX "cars_import_key" ON "cars" USING btree ("import_key") WHERE "cars"."import_key" is not null;--> statement-breakpoint
 CREATE INDEX "cars_sales" ON "cars" USING btree ("make","model","year") WHERE "cars"."sold_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "chat_messages_thread_id_number_index" ON "chat_messages" USING btree ("thread_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "chat_messages_sender_id_client_id_index" ON "chat_messages" USING btree ("sender_id","client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "chat_threads_user_id_topic_index" ON "chat_threads" USING btree ("user_id","topic");--> statement-breakpoint
+CREATE INDEX "chat_threads_status_status_since_id_index" ON "chat_threads" USING btree ("status","status_since","id");--> statement-breakpoint
 CREATE INDEX "owned_cars_user_id_index" ON "owned_cars" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "history_checks_vin_index" ON "history_checks" USING btree ("vin");--> statement-breakpoint
 CREATE UNIQUE INDEX "history_checks_once" ON "history_checks" USING btree ("vin","content_hash") WHERE "history_checks"."retracted_at" is null;--> statement-breakpoint

@@ -8,6 +8,9 @@ import { bookingUpkeep } from './bookings/upkeep';
 import { Catalog } from './catalog/catalog';
 import { carHistoryRoutes } from './catalog/history/routes';
 import { catalogRoutes } from './catalog/routes';
+import { chatOverSocket } from './chat/live';
+import { chatRoutes } from './chat/routes';
+import { eraseThreadsWithAccounts } from './chat/writing';
 import { dealershipRoutes } from './dealerships/routes';
 import { eraseGaragesWithAccounts, type SpellCar } from './garage/ownedCars';
 import { garageRoutes } from './garage/routes';
@@ -52,6 +55,10 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   referenceRoutes(router, platform, reference);
   catalogRoutes(router, platform, catalog);
   stockRoutes(router, platform, catalog);
+  chatRoutes(router, platform);
+  chatOverSocket(platform, hub);
+  // Before photos are erased, so that one which an expert is just sending goes with them.
+  eraseThreadsWithAccounts(platform);
   photoRoutes(router, platform);
   erasePhotosWithAccounts(platform);
   notificationRoutes(router, platform);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { chatTopic } from '../chat/records';
 import { id, instant } from '../values';
 
 /** Each has its own switch in the notification settings. */
@@ -29,7 +30,7 @@ export const pushContent = z.discriminatedUnion('topic', [
     towId: id,
     status: z.enum(['assigned', 'arrived', 'done', 'cancelled']),
   }),
-  z.object({ topic: z.literal('chat'), threadId: id }),
+  z.object({ topic: z.literal('chat'), threadId: id, about: chatTopic }),
   z.object({
     topic: z.literal('auctions'),
     lotId: id,

@@ -1,0 +1,3 @@
+export const chatErrors = {
+  thread_has_news: 409,
+} as const;

@@ -8,7 +8,7 @@ import { useT } from '../../i18n';
 import { radius, space, themed } from '../../theme';
 import { IconButton } from './Button';
 import { Overlay, type OverlayProps, Scrim } from './Overlay';
-import { ActionBar } from './Screen';
+import { ActionBar, SCROLL_TAB_INDEX } from './Screen';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -70,7 +70,7 @@ export function Sheet(props: SheetProps) {
           style={styles.sheet}
         >
           {tall && top}
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView tabIndex={SCROLL_TAB_INDEX} keyboardShouldPersistTaps="handled">
             {!tall && top}
             <View style={styles.content}>{children}</View>
             {!tall && bottom}

@@ -14,7 +14,12 @@ module.exports = {
   transform: {
     [SOURCES]: [
       babelJest,
-      { ...babelOptions, plugins: [require.resolve('./test/support/importAsRequire')] },
+      {
+        ...babelOptions,
+        // As in the phone's bundle, since the compiler can change what code does.
+        caller: { ...babelOptions.caller, supportsReactCompiler: true },
+        plugins: [require.resolve('./test/support/importAsRequire')],
+      },
     ],
   },
   transformIgnorePatterns: [

@@ -72,3 +72,18 @@ test('the last catalog page is there when the app starts offline', async ({ open
   await expect(firstCard).toContainText(price);
   await expectAccessible(page);
 });
+
+test("a guest's action goes on after Sign-in, even at the second try", async ({
+  openApp,
+  server,
+}) => {
+  const { items } = await server.guest.get('/cars?loanAvailable=true');
+  const car = items.find(({ loanBlock }) => loanBlock === null);
+  const page = await openApp({ path: `cars/${car.id}` });
+  await page.getByRole('button', { name: 'Apply for loan' }).click();
+  await expect(page).toHaveURL(/\/sign-in$/);
+  await page.goBack();
+  await page.getByRole('button', { name: 'Apply for loan' }).click();
+  await signInWith(page, server.newPhone());
+  await expect(page).toHaveURL(/\/loans\//);
+});

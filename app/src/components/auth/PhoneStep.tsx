@@ -44,7 +44,7 @@ export function PhoneStep({ earlier, onSent }: PhoneStepProps) {
         control={form.control}
         name="phone"
         label={t('auth.phone')}
-        placeholder="+7 900 000-00-00"
+        placeholder="+7"
         inputMode="tel"
         autoComplete="tel"
         onSubmitEditing={() => void submit()}

@@ -13,6 +13,7 @@ const PHOTO_RATIO = 3 / 2;
 const MAX_DOTS = 8;
 /** A swipe must be this far sideways, so that the page can still scroll under a thumb. */
 const SWIPE_SLOP = 10;
+const FLICK_SECONDS = 0.2;
 
 export function CarGallery({ car }: { car: Car }) {
   const t = useT();
@@ -30,6 +31,9 @@ export function CarGallery({ car }: { car: Car }) {
         loop={false}
         scrollEnabled={total > 1}
         renderWindowSize={3}
+        // The default, "page", throws back a drag that ends at rest, however far it went.
+        snapMode="nearest"
+        snapMomentum={FLICK_SECONDS}
         onSnapToItem={setShown}
         onConfigurePanGesture={pan => {
           pan.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP]);

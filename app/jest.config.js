@@ -23,7 +23,7 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: [
-    untransformed.replace('(?!(', '(?!(@shopify/flash-list|nanoid|'),
+    untransformed.replace('(?!(', '(?!(@notifee|@shopify/flash-list|nanoid|'),
     ...neverTransformed,
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],

@@ -23,17 +23,17 @@ export async function readCarHistory({ db, clock }: Platform, carId: string) {
 }
 
 interface CachedReport {
-  json: string;
+  json: Buffer;
   vin: string | null;
   holdsUntil: number;
 }
 
 /** Serialised reports by car. One is dropped when its car or checks change, or time would change it. */
-export function cacheReports(platform: Platform): (carId: string) => Promise<string> {
+export function cacheReports(platform: Platform): (carId: string) => Promise<Buffer> {
   const carOfVin = new Map<string, string>();
   const reports = new LRUCache<string, CachedReport>({
     maxSize: MAX_CACHED_BYTES,
-    sizeCalculation: ({ json }) => json.length * 2,
+    sizeCalculation: ({ json }) => json.length,
     onInsert: ({ vin }, carId) => vin && carOfVin.set(vin, carId),
     dispose: ({ vin }, carId) => vin && carOfVin.get(vin) === carId && carOfVin.delete(vin),
   });
@@ -54,7 +54,7 @@ export function cacheReports(platform: Platform): (carId: string) => Promise<str
 
     const changesBefore = changes;
     const { report } = await readCarHistory(platform, carId);
-    const json = JSON.stringify(report);
+    const json = Buffer.from(JSON.stringify(report));
     // A change that came while we were reading may be missing from what we read.
     if (changes === changesBefore) {
       reports.set(report.carId, { json, vin: report.vin, holdsUntil: reportHoldsUntil(report) });

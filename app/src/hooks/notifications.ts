@@ -75,8 +75,8 @@ export function usePushWording(): (content: PushContent) => Announcement {
       case 'chat':
         return {
           id: content.threadId,
-          title: t('notifications.chat.title'),
-          body: t('notifications.chat.body'),
+          title: t('notifications.chatReply'),
+          body: t(`chat.topics.${content.about}`),
         };
       case 'auctions': {
         const facts = { carName: content.carName, amount: format.rub(content.amountRub) };

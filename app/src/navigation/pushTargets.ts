@@ -26,7 +26,7 @@ const TARGETS: { [Topic in PushTopic]: (content: PushContent & { topic: Topic })
 
   tows: () => ({ opens: ['Tabs', { screen: 'Service' }] }),
 
-  chat: () => ({ opens: ['Tabs', { screen: 'Chat' }], quietOnScreen: true }),
+  chat: ({ about }) => ({ opens: ['Thread', { topic: about }], quietOnScreen: true }),
 
   auctions: () => ({ opens: ['Tabs', { screen: 'Catalog' }] }),
 };

@@ -20,6 +20,12 @@ export const tabs: { [Name in keyof TabRoutes]?: Entry<TabProps<Name>> } = {
     title: 'shell.tabs.Service',
     load: async () => (await import('../screens/bookings/ServiceScreen')).ServiceScreen,
   },
+  Chat: {
+    path: 'chat',
+    access: 'user',
+    title: 'shell.tabs.Chat',
+    load: async () => (await import('../screens/chat/TopicsScreen')).TopicsScreen,
+  },
   Profile: {
     path: 'profile',
     access: 'guest',
@@ -181,6 +187,24 @@ export const screens: { [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> }
     access: 'staff',
     title: 'bookings.desk.title',
     load: async () => (await import('../screens/bookings/BookingDeskScreen')).BookingDeskScreen,
+  },
+  Thread: {
+    path: 'chat/:topic',
+    access: 'user',
+    title: 'shell.tabs.Chat',
+    load: async () => (await import('../screens/chat/ThreadScreen')).ThreadScreen,
+  },
+  ChatDesk: {
+    path: 'staff/chats',
+    access: 'staff',
+    title: 'chat.desk.title',
+    load: async () => (await import('../screens/chat/ChatDeskScreen')).ChatDeskScreen,
+  },
+  DeskThread: {
+    path: 'staff/chats/:threadId',
+    access: 'staff',
+    title: 'shell.tabs.Chat',
+    load: async () => (await import('../screens/chat/DeskThreadScreen')).DeskThreadScreen,
   },
   EditProfile: {
     path: 'profile/edit',

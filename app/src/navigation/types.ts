@@ -36,6 +36,9 @@ export type ScreenRoutes = {
   SellDesk: undefined;
   DeskSellRequest: { requestId: string };
   BookingDesk: undefined;
+  Thread: { topic: string };
+  ChatDesk: undefined;
+  DeskThread: { threadId: string };
   EditProfile: undefined;
   NotificationSettings: undefined;
   Staff: undefined;

@@ -3,10 +3,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import { languagePreference } from '../i18n';
 import { schemePreference } from '../theme';
 import { account } from './account';
+import { followChat } from './chatCache';
 import { watchConnectivity } from './connectivity';
 import { files } from './device/files';
 import { forgetLoanInProgress } from './loanDraft';
 import { maintainOfflineCache, restoreOfflineCache } from './offlineCache';
+import { keepOutbox } from './outbox';
 import { currentUserId, onUserChange, restoreSession } from './session';
 import { socket } from './socket';
 
@@ -22,6 +24,8 @@ export async function startServices(queryClient: QueryClient): Promise<() => voi
   const stops = [
     stopWatching,
     maintainOfflineCache(queryClient),
+    await keepOutbox(),
+    followChat(queryClient),
     socket.keepOpen(),
     onUserChange(() => files.discardOpened()),
     onUserChange(previousId => previousId && forgetLoanInProgress()),

@@ -37,7 +37,7 @@ export const notifications = {
     cancelled: 'Your tow was cancelled',
     body: 'Open the request for details.',
   },
-  chat: { title: 'An expert has replied', body: 'Open the chat to read the answer.' },
+  chatReply: 'An expert has replied',
   auctions: {
     won: { title: 'You won the auction', body: '{{carName}} is reserved for you at {{amount}}.' },
     lost: { title: 'The auction has ended', body: '{{carName}} went to a bid of {{amount}}.' },

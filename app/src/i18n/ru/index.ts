@@ -1,6 +1,7 @@
 export { auth } from './auth';
 export { bookings } from './bookings';
 export { catalog } from './catalog';
+export { chat } from './chat';
 export { common } from './common';
 export { garage } from './garage';
 export { history } from './history';

@@ -45,7 +45,7 @@ export const notifications: Russian<typeof english> = {
     cancelled: 'Вызов эвакуатора отменён',
     body: 'Подробности — в заявке.',
   },
-  chat: { title: 'Эксперт ответил', body: 'Откройте чат, чтобы прочитать ответ.' },
+  chatReply: 'Эксперт ответил',
   auctions: {
     won: { title: 'Вы выиграли аукцион', body: '{{carName}}: бронь за вами, цена — {{amount}}.' },
     lost: { title: 'Торги завершены', body: '{{carName}}: победила ставка {{amount}}.' },

@@ -3,11 +3,18 @@ import { isOpen } from '@car-marketplace/contract/bookings/rules';
 import type { ScreenLink } from '../../components/shell/LinkRows';
 import type { Queue } from '../../components/staff/QueueTile';
 import { bookingDesk } from '../../services/bookings';
+import { chatDesk } from '../../services/chat';
 import { lending } from '../../services/lending';
 import { sellDesk } from '../../services/selling';
 
 /** Work that waits for staff, each with its count. */
 export const queues: Queue[] = [
+  {
+    screen: 'ChatDesk',
+    icon: 'chat-outline',
+    title: 'chat.desk.waiting',
+    count: async () => (await chatDesk.queue('open')).total,
+  },
   {
     screen: 'SellDesk',
     icon: 'tag-outline',

@@ -79,7 +79,7 @@ it.each([
   await openApp({ path: `cars/${car.id}` });
 
   expect(await screen.findByText(badge)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Apply for loan' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: `No loan: ${status}` })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Book viewing' })).toBeDisabled();
 });
 

@@ -6,7 +6,7 @@ import { ChoiceField, type ChoiceProps } from './Chips';
 import { DateField, type DateFieldProps } from './DateField';
 import { Select, type SelectProps } from './Select';
 import { TextField, type TextFieldProps } from './TextField';
-import { Checkbox, SwitchRow, type ToggleProps } from './Toggles';
+import { SwitchRow, type ToggleProps } from './Toggles';
 
 interface Binding<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;
@@ -75,15 +75,6 @@ export function FormDate<V extends FieldValues>({
   ...rest
 }: Bound<V, DateFieldProps>) {
   return <DateField {...rest} {...useBinding({ control, name }).state} />;
-}
-
-export function FormCheckbox<V extends FieldValues>({
-  control,
-  name,
-  ...rest
-}: Bound<V, ToggleProps>) {
-  const { state } = useBinding({ control, name });
-  return <Checkbox {...rest} {...state} value={Boolean(state.value)} />;
 }
 
 export function FormSwitch<V extends FieldValues>({

@@ -36,7 +36,7 @@ export function EmptyState({ icon, title, text, tone, action }: EmptyStateProps)
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const t = useT();
   const errorText = useErrorText();
   return (

@@ -125,6 +125,15 @@ CREATE TABLE "demo_state" (
 	"clock_offset_ms" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "faq_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"english_title" text,
+	"english_body" text,
+	"order" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "owned_cars" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,

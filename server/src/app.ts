@@ -12,6 +12,7 @@ import { chatOverSocket } from './chat/live';
 import { chatRoutes } from './chat/routes';
 import { eraseThreadsWithAccounts } from './chat/writing';
 import { dealershipRoutes } from './dealerships/routes';
+import { faqRoutes } from './faq/routes';
 import { eraseGaragesWithAccounts, type SpellCar } from './garage/ownedCars';
 import { garageRoutes } from './garage/routes';
 import type { Portal } from './identity/portalClient';
@@ -81,6 +82,7 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   sellingUpkeep(platform);
   bookingRoutes(router, platform);
   bookingUpkeep(platform);
+  faqRoutes(router, platform);
 
   fastify.addHook('onReady', () => platform.sweeps.start());
   fastify.addHook('onClose', () => platform.sweeps.stop());

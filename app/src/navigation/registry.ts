@@ -206,6 +206,12 @@ export const screens: { [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> }
     title: 'shell.tabs.Chat',
     load: async () => (await import('../screens/chat/DeskThreadScreen')).DeskThreadScreen,
   },
+  Faq: {
+    path: 'faq',
+    access: 'guest',
+    title: 'faq.title',
+    load: async () => (await import('../screens/faq/FaqScreen')).FaqScreen,
+  },
   EditProfile: {
     path: 'profile/edit',
     access: 'user',

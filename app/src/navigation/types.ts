@@ -39,6 +39,7 @@ export type ScreenRoutes = {
   Thread: { topic: string };
   ChatDesk: undefined;
   DeskThread: { threadId: string };
+  Faq: undefined;
   EditProfile: undefined;
   NotificationSettings: undefined;
   Staff: undefined;

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { bookingEndpoints } from '@car-marketplace/contract/bookings/endpoints';
 import { dealershipEndpoints } from '@car-marketplace/contract/dealerships/endpoints';
+import { faqEndpoints } from '@car-marketplace/contract/faq/endpoints';
 import { lenderEndpoints } from '@car-marketplace/contract/lenders/endpoints';
 import { programmeFile } from '@car-marketplace/contract/lenders/records';
 import { referenceEndpoints } from '@car-marketplace/contract/reference/endpoints';
@@ -30,6 +31,10 @@ const LOADERS: Record<Loadable, (call: Call, content: unknown) => Promise<string
   async 'service-jobs'(call, items) {
     const loaded = await call(bookingEndpoints.replaceJobs, { body: { items } });
     return [`${loaded.items.length} service jobs are on offer`];
+  },
+  async faq(call, items) {
+    const loaded = await call(faqEndpoints.replace, { body: { items } });
+    return [`${loaded.items.length} questions are in the FAQ`];
   },
   async reference(call, body) {
     await call(referenceEndpoints.add, { body });

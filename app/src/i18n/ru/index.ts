@@ -3,6 +3,7 @@ export { bookings } from './bookings';
 export { catalog } from './catalog';
 export { chat } from './chat';
 export { common } from './common';
+export { faq } from './faq';
 export { garage } from './garage';
 export { history } from './history';
 export { historyDesk } from './historyDesk';

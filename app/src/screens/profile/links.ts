@@ -15,4 +15,6 @@ export const recordLinks: ScreenLink[] = [
 ];
 
 /** Open to guests too. */
-export const helpLinks: ScreenLink[] = [];
+export const helpLinks: ScreenLink[] = [
+  { screen: 'Faq', icon: 'help-circle-outline', title: 'faq.title' },
+];

@@ -1,4 +1,3 @@
-import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -22,7 +21,14 @@ export function isTooLateToCancel(slotStart: Date, now: Date): boolean {
 
 /** The calendar day of a moment in a dealership's time zone, or else the device's. */
 export function dayIn(timeZone: string | undefined, moment: Date | number): string {
-  return formatISO(moment, { representation: 'date', in: timeZone ? tz(timeZone) : undefined });
+  // Not @date-fns/tz, which asks Intl for offsets that Hermes cannot give.
+  const dayMonthYear = new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  }).format(moment);
+  return dayMonthYear.split('/').reverse().join('-');
 }
 
 export function dayAfter(day: string): string {

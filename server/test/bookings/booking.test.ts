@@ -161,8 +161,8 @@ describe('the desk', () => {
     });
     await ok(finish({ vin, mileageKm: 85_000 }));
     await ok(finish({ vin, mileageKm: 85_000 }));
-    const { report, checks } = await ok(staff.get(`/staff/history/${vin}`));
-    expect(checks).toHaveLength(1);
+    const { report, entries } = await ok(staff.get(`/staff/history/${vin}`));
+    expect(entries).toHaveLength(1);
     expect(report.serviceRecords).toMatchObject([
       { date: day, mileageKm: 85_000, work: threeHourJob.name },
     ]);

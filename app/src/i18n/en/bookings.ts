@@ -43,6 +43,7 @@ export const bookings = {
     title: 'Bookings',
     today: 'Bookings today',
     views: { day: 'By day', unconfirmed: 'To confirm' },
+    ownToday: 'Today, by each dealership’s own clock',
     everywhere: 'All dealerships',
     empty: { day: 'No bookings on this day', unconfirmed: 'Nothing to confirm' },
     emptyHint: 'New bookings appear here as clients make them.',

@@ -39,7 +39,12 @@ export function BookingDeskScreen() {
         onChange={setDealershipId}
       />
       {view === 'day' && (
-        <DateField label={t('bookings.date')} value={date ?? today} onChange={setDate} />
+        <DateField
+          label={t('bookings.date')}
+          hint={date || dealershipId ? undefined : t('bookings.desk.ownToday')}
+          value={date ?? today}
+          onChange={setDate}
+        />
       )}
       <Loaded query={bookings}>
         {items =>

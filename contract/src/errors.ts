@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { auctionErrors } from './auctions/errors';
 import { authErrors } from './auth/errors';
 import { bookingErrors } from './bookings/errors';
 import { catalogErrors } from './catalog/errors';
@@ -10,6 +11,7 @@ import { lenderErrors } from './lenders/errors';
 import { loanErrors } from './loans/errors';
 import { historyErrors } from './history/errors';
 import { photoErrors } from './photos/errors';
+import { searchErrors } from './searches/errors';
 import { sellingErrors } from './selling/errors';
 import { stockErrors } from './stock/errors';
 
@@ -30,6 +32,7 @@ const commonErrors = {
 /** Every error code, with its HTTP status. */
 export const ERROR_STATUS = {
   ...commonErrors,
+  ...auctionErrors,
   ...authErrors,
   ...bookingErrors,
   ...catalogErrors,
@@ -40,6 +43,7 @@ export const ERROR_STATUS = {
   ...loanErrors,
   ...historyErrors,
   ...photoErrors,
+  ...searchErrors,
   ...sellingErrors,
   ...stockErrors,
 } as const;

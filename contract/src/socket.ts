@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { auctionLot } from './auctions/records';
 import { message, newMessage, thread, threadAddress } from './chat/records';
 import { errorReply } from './errors';
 import { push } from './notifications/records';
@@ -20,6 +21,9 @@ export const clientEvents = {
   /** Answered by `message.new` or `error`, with the same `clientId`. */
   'message.send': newMessage,
   typing: threadAddress,
+  /** Answered by a `lot.update` at once, and by another after every change. */
+  'lot.subscribe': z.object({ lotId: id }),
+  'lot.unsubscribe': z.object({ lotId: id }),
 };
 
 /** What the server sends. */
@@ -31,6 +35,7 @@ export const serverEvents = {
   /** After every message, and when staff close the thread. */
   'thread.status': z.object({ thread }),
   typing: z.object({ threadId: id, fromExpert: z.boolean() }),
+  'lot.update': z.object({ lot: auctionLot }),
   'push.new': z.object({ push }),
 };
 

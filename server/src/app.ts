@@ -1,5 +1,8 @@
 import { reportFieldProblems } from '@car-marketplace/contract/validation';
 
+import { auctionRoutes } from './auctions/routes';
+import { auctionUpkeep } from './auctions/upkeep';
+import { lotsOverSocket } from './auctions/watching';
 import { createIdentify } from './auth/accessTokens';
 import { authRoutes } from './auth/routes';
 import { authUpkeep } from './auth/upkeep';
@@ -35,6 +38,8 @@ import type { Platform } from './platform/platform';
 import { socketRoute } from './realtime/routes';
 import { openReference } from './reference/reference';
 import { referenceRoutes } from './reference/routes';
+import { searchRoutes } from './searches/routes';
+import { searchUpkeep } from './searches/upkeep';
 import { sellingRoutes } from './selling/routes';
 import { sellingUpkeep } from './selling/upkeep';
 import { stockRoutes } from './stock/routes';
@@ -83,6 +88,13 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   bookingRoutes(router, platform);
   bookingUpkeep(platform);
   faqRoutes(router, platform);
+
+  // Last, so that deleting an account locks the user's row after their other records, as loans do.
+  auctionRoutes(router, platform, catalog);
+  lotsOverSocket(platform, hub);
+  auctionUpkeep(platform);
+  searchRoutes(router, platform);
+  searchUpkeep(platform, catalog);
 
   fastify.addHook('onReady', () => platform.sweeps.start());
   fastify.addHook('onClose', () => platform.sweeps.stop());

@@ -56,6 +56,11 @@ export class Catalog {
     return listing && staffCardOf(listing, this.photoHosts);
   }
 
+  /** Reads cars from the database now, for a caller who knows of them before their event is here. */
+  async reload(carIds: string[]): Promise<void> {
+    if (carIds.length > 0) await this.model.refresh(carIds);
+  }
+
   cardJson(listing: Listing): Buffer {
     let json = this.cards.get(listing);
     if (!json) {

@@ -33,7 +33,7 @@ export class ReadModel {
     const model = new ReadModel(platform);
     const { events, sweeps } = platform;
     const rebuild = () => model.inTurn(() => model.rebuild());
-    events.after(carsChanged, ({ carIds }) => model.inTurn(() => model.reload(carIds)));
+    events.after(carsChanged, ({ carIds }) => model.refresh(carIds));
     events.after(historyChanged, ({ vins }) => model.inTurn(() => model.reloadByVin(vins)));
     events.after(programmesChanged, () => model.inTurn(() => model.reprice()));
     events.after(referenceChanged, rebuild);
@@ -62,6 +62,10 @@ export class ReadModel {
       this.put(this.index, stale);
     }
     return this.index;
+  }
+
+  refresh(carIds: string[]): Promise<void> {
+    return this.inTurn(() => this.reload(carIds));
   }
 
   /** One update at a time, so that an older reading of a car never lands on a newer one. */

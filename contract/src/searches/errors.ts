@@ -1,0 +1,3 @@
+export const searchErrors = {
+  too_many_searches: 409,
+} as const;

@@ -6,6 +6,7 @@ import { moscowYear } from '@car-marketplace/contract/loans/schedule';
 
 import { historyChanged } from '../history/events';
 import { loadProgrammes, programmesChanged } from '../lenders/programmes';
+import { cacheUpdates, type InTurn } from '../platform/cacheUpdates';
 import { inBatches } from '../platform/database/queries';
 import type { Platform } from '../platform/platform';
 import { Directory } from '../reference/directory';
@@ -15,8 +16,6 @@ import { listingOf, verdictHoldsUntil, type MonthlyPayment } from './listing';
 import { LOAD_BATCH, loadCars, loadEveryCar, type StoredCar } from './loading';
 import { CarIndex } from './search/carIndex';
 
-const REPAIR_SECONDS = 2;
-
 /** Keeps this node's index of the cars true to the database and to the clock. */
 export class ReadModel {
   private index = new CarIndex(new Directory([]));
@@ -24,23 +23,20 @@ export class ReadModel {
   private monthlyPayment: MonthlyPayment = () => null;
   private pricedInYear = 0;
   private verdictsHoldUntil = Infinity;
-  private updates: Promise<unknown> = Promise.resolve();
-  private hasMissedUpdate = false;
+  private readonly inTurn: InTurn;
 
-  private constructor(private readonly platform: Platform) {}
+  private constructor(private readonly platform: Platform) {
+    this.inTurn = cacheUpdates(platform, 'catalog', () => this.rebuild());
+  }
 
   static async open(platform: Platform): Promise<ReadModel> {
     const model = new ReadModel(platform);
-    const { events, sweeps } = platform;
+    const { events } = platform;
     const rebuild = () => model.inTurn(() => model.rebuild());
     events.after(carsChanged, ({ carIds }) => model.refresh(carIds));
     events.after(historyChanged, ({ vins }) => model.inTurn(() => model.reloadByVin(vins)));
     events.after(programmesChanged, () => model.inTurn(() => model.reprice()));
     events.after(referenceChanged, rebuild);
-    events.afterGap(rebuild);
-    sweeps.every('repair the catalog', REPAIR_SECONDS, async () => {
-      if (model.hasMissedUpdate) await rebuild();
-    });
     await rebuild();
     return model;
   }
@@ -68,17 +64,9 @@ export class ReadModel {
     return this.inTurn(() => this.reload(carIds));
   }
 
-  /** One update at a time, so that an older reading of a car never lands on a newer one. */
-  private inTurn(update: () => Promise<void>): Promise<void> {
-    const done = this.updates.then(update);
-    this.updates = done.catch(() => (this.hasMissedUpdate = true));
-    return done;
-  }
-
   /** The old index answers until the new one is whole. */
   private async rebuild(): Promise<void> {
     const { db } = this.platform;
-    this.hasMissedUpdate = false;
     this.usePrices(await loadProgrammes(db));
     const index = new CarIndex(await loadDirectory(db));
     for await (const batch of loadEveryCar(db)) {

@@ -38,7 +38,7 @@ export class Events {
     this.listeners.set(event.name, [...(this.listeners.get(event.name) ?? []), listener]);
   }
 
-  /** Called when other nodes' events may have been missed, so that caches can rebuild. */
+  /** Called when events may have been missed, so that caches can rebuild. */
   afterGap(listener: () => Promise<void> | void): void {
     this.after({ name: GAP }, listener);
   }
@@ -52,12 +52,22 @@ export class Events {
 
   async transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
     const published: Published[] = [];
-    const result = await this.database.db.transaction(async tx => {
-      this.uncommitted.set(tx, published);
-      const outcome = await work(tx);
-      if (published.length > 0) await this.database.relay?.send(tx, JSON.stringify(published));
-      return outcome;
-    });
+    let mayHaveCommitted = false;
+    const result = await this.database.db
+      .transaction(async tx => {
+        this.uncommitted.set(tx, published);
+        const outcome = await work(tx);
+        if (published.length > 0) {
+          await this.database.relay?.send(tx, JSON.stringify(published));
+          mayHaveCommitted = true;
+        }
+        return outcome;
+      })
+      .catch((error: unknown) => {
+        // A commit whose answer was lost reaches every node but this one.
+        if (mayHaveCommitted) this.reportGap();
+        throw error;
+      });
     await this.deliver(published);
     return result;
   }
@@ -65,8 +75,12 @@ export class Events {
   async listenToOtherNodes(): Promise<void> {
     await this.database.relay?.listen(
       message => void this.deliver(JSON.parse(message) as Published[]),
-      () => void this.deliver([[GAP, undefined]]),
+      () => this.reportGap(),
     );
+  }
+
+  private reportGap(): void {
+    void this.deliver([[GAP, undefined]]);
   }
 
   /** The step is committed, so a listener's failure is not the caller's. */

@@ -17,7 +17,7 @@ export interface OutgoingSms {
  * `sms_unavailable` and uses up nothing. It is a network call: never make it in a transaction.
  */
 export async function sendSms(platform: Platform, sms: OutgoingSms): Promise<string> {
-  const { config, clock, smsGateway } = platform;
+  const { config, clock, keys, smsGateway } = platform;
   const allowances = [...(sms.allowances ?? [])];
   if (!isExemptFromAddressLimits(config, sms.address)) {
     allowances.push(
@@ -25,10 +25,10 @@ export async function sendSms(platform: Platform, sms: OutgoingSms): Promise<str
       { bucket: 'sms:overall', count: config.smsPerMinuteOverall, seconds: 60 },
     );
   }
+  // A bucket names a phone or an address, and its count must outlive a deleted account.
+  const unnamed = allowances.map(one => ({ ...one, bucket: keys.hash('sms-limit', one.bucket) }));
   const uses =
-    allowances.length > 0
-      ? await platform.transaction(tx => spend(tx, clock.now(), allowances))
-      : [];
+    allowances.length > 0 ? await platform.transaction(tx => spend(tx, clock.now(), unnamed)) : [];
   try {
     return await smsGateway.send(sms.phone, sms.text);
   } catch (err) {

@@ -1,6 +1,7 @@
 import type { ReferenceData } from '@car-marketplace/contract/reference/records';
 import { eq } from 'drizzle-orm';
 
+import { cacheUpdates } from '../platform/cacheUpdates';
 import type { Queryable } from '../platform/database/types';
 import { defineEvent } from '../platform/events';
 import type { Platform } from '../platform/platform';
@@ -24,13 +25,14 @@ export async function loadDirectory(db: Queryable): Promise<Directory> {
   ]);
 }
 
-export async function openReference({ db, events }: Platform): Promise<Reference> {
-  const reference = { directory: await loadDirectory(db) };
+export async function openReference(platform: Platform): Promise<Reference> {
+  const reference = { directory: new Directory([]) };
   const reload = async () => {
-    reference.directory = await loadDirectory(db);
+    reference.directory = await loadDirectory(platform.db);
   };
-  events.after(referenceChanged, reload);
-  events.afterGap(reload);
+  const inTurn = cacheUpdates(platform, 'reference data', reload);
+  platform.events.after(referenceChanged, () => inTurn(reload));
+  await inTurn(reload);
   return reference;
 }
 

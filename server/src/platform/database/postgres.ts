@@ -1,4 +1,4 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
@@ -22,9 +22,36 @@ async function migrateAlone(connection: pg.ClientConfig): Promise<void> {
   }
 }
 
+/**
+ * Drizzle's own transaction never gives a connection back if `begin` fails, so outages would empty
+ * the pool for good. Ours borrows the connection itself.
+ */
+function drizzleOverPool(pool: pg.Pool): NodePgDatabase {
+  const config = { casing: 'snake_case' } as const;
+  const ofClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  const db = drizzle(pool, config);
+  db.transaction = async (work, options) => {
+    const client = await pool.connect();
+    try {
+      const single = ofClient.get(client) ?? drizzle(client, config);
+      ofClient.set(client, single);
+      return await single.transaction(work, options);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
+}
+
 /** A PostgreSQL server, migrated. */
 export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
-  const connection = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const connection = {
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // The system's default would leave a dead event connection unnoticed for two hours.
+    keepAliveInitialDelayMillis: 10_000,
+  };
   await migrateAlone(connection);
 
   const pool = new pg.Pool({ ...connection, max: 20 });
@@ -34,7 +61,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
 
   const relay = createRelay(connection, log);
   return {
-    db: drizzle(pool, { casing: 'snake_case' }),
+    db: drizzleOverPool(pool),
     relay,
     async close() {
       await relay.close();

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { init } from '@sentry/react-native';
+import { captureException, init } from '@sentry/react-native';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 
@@ -119,6 +119,7 @@ describe('after the signature', () => {
     expect(await storedOnPhone()).not.toContain(PASSPORT_NUMBER);
     expect(await storedOnPhone()).not.toMatch(/187650|Соколова|1988-03-14|Shipyard|••••/);
 
+    expect(captureException).not.toHaveBeenCalled();
     process.env.EXPO_PUBLIC_SENTRY_DSN = 'https://key@sentry.invalid/1';
     startCrashReports();
     const [{ beforeSend }] = jest.mocked(init).mock.lastCall;

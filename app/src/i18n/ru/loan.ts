@@ -9,10 +9,10 @@ export const loan: Russian<typeof english> = {
   calculator: 'Кредитный калькулятор',
   aMonth: 'в месяц',
   perMonth: '{{payment}} в месяц',
-  months_one: '{{count}} месяц',
-  months_few: '{{count}} месяца',
-  months_many: '{{count}} месяцев',
-  months_other: '{{count}} месяца',
+  months_one: '{{count}}\u00A0месяц',
+  months_few: '{{count}}\u00A0месяца',
+  months_many: '{{count}}\u00A0месяцев',
+  months_other: '{{count}}\u00A0месяца',
   downAndTerm: 'Взнос {{down}}, срок {{term}}',
   acceptBy: 'Можно принять до {{date}}',
   binding: 'Юридическую силу имеет русский текст.',
@@ -153,7 +153,7 @@ export const loan: Russian<typeof english> = {
     pskExplained:
       'Полная стоимость кредита (ПСК) — это годовая ставка с учётом всех обязательных платежей. По ней удобно сравнивать предложения.',
   },
-  decline: { title: 'На этих условиях предложений нет', nearest: 'Одобрят на таких условиях' },
+  decline: { title: 'Предложений нет', nearest: 'Одобрят на таких условиях' },
   reasons: {
     no_programmes: 'Сейчас ни один банк не выдаёт кредиты. Попробуйте позже.',
     car_age: 'Автомобиль старше, чем допускают наши банки.',

@@ -12,6 +12,7 @@ import { loanErrors } from './loans/errors';
 import { historyErrors } from './history/errors';
 import { photoErrors } from './photos/errors';
 import { searchErrors } from './searches/errors';
+import { roadErrors } from './road/errors';
 import { sellingErrors } from './selling/errors';
 import { stockErrors } from './stock/errors';
 
@@ -44,6 +45,7 @@ export const ERROR_STATUS = {
   ...historyErrors,
   ...photoErrors,
   ...searchErrors,
+  ...roadErrors,
   ...sellingErrors,
   ...stockErrors,
 } as const;

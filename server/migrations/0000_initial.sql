@@ -327,6 +327,35 @@ CREATE TABLE "reference_additions" (
 	"data" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "restaurants" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"source_key" text NOT NULL,
+	"name" text NOT NULL,
+	"english_name" text,
+	"kind" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"address" text,
+	"nearest_parking_m" integer,
+	"attribution" text,
+	CONSTRAINT "restaurants_sourceKey_unique" UNIQUE("source_key")
+);
+--> statement-breakpoint
+CREATE TABLE "tows" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"address" text,
+	"car_id" uuid,
+	"car_title" text,
+	"plate" text,
+	"problem" text NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "car_arrivals" (
 	"number" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "car_arrivals_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"car_ids" uuid[] NOT NULL,
@@ -392,6 +421,8 @@ ALTER TABLE "loan_applications" ADD CONSTRAINT "loan_applications_dealership_id_
 ALTER TABLE "muted_topics" ADD CONSTRAINT "muted_topics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tows" ADD CONSTRAINT "tows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tows" ADD CONSTRAINT "tows_car_id_owned_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."owned_cars"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sale_offers" ADD CONSTRAINT "sale_offers_sell_request_id_sell_requests_id_fk" FOREIGN KEY ("sell_request_id") REFERENCES "public"."sell_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sell_requests" ADD CONSTRAINT "sell_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -429,6 +460,11 @@ CREATE UNIQUE INDEX "loans_one_handover_a_person" ON "loan_applications" USING b
 CREATE INDEX "pushes_user_id_created_at_index" ON "pushes" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "allowance_uses_bucket_freed_at_index" ON "allowance_uses" USING btree ("bucket","freed_at");--> statement-breakpoint
+CREATE INDEX "restaurants_lat_index" ON "restaurants" USING btree ("lat");--> statement-breakpoint
+CREATE INDEX "tows_user_id_created_at_index" ON "tows" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "tows_car_id_index" ON "tows" USING btree ("car_id");--> statement-breakpoint
+CREATE INDEX "tows_status_updated_at_index" ON "tows" USING btree ("status","updated_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "tows_one_awaited_a_user" ON "tows" USING btree ("user_id") WHERE "tows"."status" in ('new', 'assigned');--> statement-breakpoint
 CREATE INDEX "saved_searches_user_id_index" ON "saved_searches" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sale_offers_sell_request_id_index" ON "sale_offers" USING btree ("sell_request_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sale_offers_one_accepted" ON "sale_offers" USING btree ("sell_request_id") WHERE "sale_offers"."answer" = 'accepted';--> statement-breakpoint

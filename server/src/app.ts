@@ -40,6 +40,8 @@ import { openReference } from './reference/reference';
 import { referenceRoutes } from './reference/routes';
 import { searchRoutes } from './searches/routes';
 import { searchUpkeep } from './searches/upkeep';
+import { placeRoutes, towRoutes } from './road/routes';
+import { eraseTowsWithAccounts } from './road/tows';
 import { sellingRoutes } from './selling/routes';
 import { sellingUpkeep } from './selling/upkeep';
 import { stockRoutes } from './stock/routes';
@@ -87,6 +89,9 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   sellingUpkeep(platform);
   bookingRoutes(router, platform);
   bookingUpkeep(platform);
+  towRoutes(router, platform);
+  eraseTowsWithAccounts(platform);
+  placeRoutes(router, platform);
   faqRoutes(router, platform);
 
   // Last, so that deleting an account locks the user's row after their other records, as loans do.

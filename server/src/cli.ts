@@ -53,6 +53,15 @@ program
   });
 
 program
+  .command('import-places')
+  .description('send a GeoJSON file of restaurants with parking to the running server')
+  .argument('<file>')
+  .option('--attribution <text>', "whose data it is, in place of the file's own credit")
+  .action(async (path: string, options: { attribution?: string }) => {
+    await (await import('./commands/importPlaces')).runImportPlaces(path, options);
+  });
+
+program
   .command('verify-contract')
   .description("check a loan's evidence file; needs no server or database")
   .argument('<file>')

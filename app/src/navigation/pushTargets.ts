@@ -3,6 +3,7 @@ import type { QueryKey } from '@tanstack/react-query';
 
 import { carKeys } from '../hooks/catalog';
 import { allOwnerKeys } from '../hooks/ownerKeys';
+import { towKeys } from '../hooks/tows';
 import type { RootRoutes } from './types';
 
 type Destination = { [Name in keyof RootRoutes]: [Name, RootRoutes[Name]] }[keyof RootRoutes];
@@ -24,7 +25,11 @@ const TARGETS: { [Topic in PushTopic]: (content: PushContent & { topic: Topic })
   }),
   bookings: () => ({ opens: ['Bookings', undefined], refreshes: allOwnerKeys }),
 
-  tows: () => ({ opens: ['Tabs', { screen: 'Service' }] }),
+  tows: ({ towId }) => ({
+    opens: ['Tow', { towId }],
+    refreshes: [towKeys.all],
+    quietOnScreen: true,
+  }),
 
   chat: ({ about }) => ({ opens: ['Thread', { topic: about }], quietOnScreen: true }),
 

@@ -212,6 +212,30 @@ export const screens: { [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> }
     title: 'faq.title',
     load: async () => (await import('../screens/faq/FaqScreen')).FaqScreen,
   },
+  NewTow: {
+    path: 'road/tow',
+    access: 'user',
+    title: 'road.tow.title',
+    load: async () => (await import('../screens/road/NewTowScreen')).NewTowScreen,
+  },
+  Tow: {
+    path: 'road/tows/:towId',
+    access: 'user',
+    title: 'road.tow.request',
+    load: async () => (await import('../screens/road/TowScreen')).TowScreen,
+  },
+  TowDesk: {
+    path: 'staff/tows',
+    access: 'staff',
+    title: 'road.desk.title',
+    load: async () => (await import('../screens/road/TowDeskScreen')).TowDeskScreen,
+  },
+  Restaurants: {
+    path: 'road/restaurants',
+    access: 'guest',
+    title: 'road.restaurants.title',
+    load: async () => (await import('../screens/road/RestaurantsScreen')).RestaurantsScreen,
+  },
   EditProfile: {
     path: 'profile/edit',
     access: 'user',

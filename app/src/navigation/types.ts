@@ -40,6 +40,10 @@ export type ScreenRoutes = {
   ChatDesk: undefined;
   DeskThread: { threadId: string };
   Faq: undefined;
+  NewTow: undefined;
+  Tow: { towId: string };
+  TowDesk: undefined;
+  Restaurants: undefined;
   EditProfile: undefined;
   NotificationSettings: undefined;
   Staff: undefined;

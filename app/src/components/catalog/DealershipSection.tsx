@@ -3,6 +3,7 @@ import type { Dealership } from '@car-marketplace/contract/dealerships/records';
 import { useDealership } from '../../hooks/dealerships';
 import { useCityName } from '../../hooks/reference';
 import { useT } from '../../i18n';
+import { SpotMap } from '../road/SpotMap';
 import { PhoneRow } from '../shell/PhoneRow';
 import { CardsSkeleton, ListRow, Loaded, RowGroup, Section } from '../ui';
 
@@ -22,12 +23,19 @@ function DealershipRows({ dealership }: { dealership: Dealership }) {
   const cityName = useCityName();
   const { name, city, address, phone, opensHour, closesHour } = dealership;
   return (
-    <RowGroup>
-      <ListRow icon="storefront-outline" title={name} subtitle={`${cityName(city)}, ${address}`} />
-      <PhoneRow
-        phone={phone}
-        subtitle={t('catalog.openDaily', { opens: opensHour, closes: closesHour })}
-      />
-    </RowGroup>
+    <>
+      <SpotMap point={dealership} title={name} />
+      <RowGroup>
+        <ListRow
+          icon="storefront-outline"
+          title={name}
+          subtitle={`${cityName(city)}, ${address}`}
+        />
+        <PhoneRow
+          phone={phone}
+          subtitle={t('catalog.openDaily', { opens: opensHour, closes: closesHour })}
+        />
+      </RowGroup>
+    </>
   );
 }

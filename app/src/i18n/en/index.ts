@@ -12,6 +12,7 @@ export { loan } from './loan';
 export { notifications } from './notifications';
 export { photos } from './photos';
 export { profile } from './profile';
+export { road } from './road';
 export { selling } from './selling';
 export { shell } from './shell';
 export { stock } from './stock';

@@ -7,6 +7,8 @@ import type { TabProps } from '../../navigation/types';
 
 const LINKS: ScreenLink[] = [
   { screen: 'Bookings', icon: 'calendar-check-outline', title: 'bookings.mine' },
+  { screen: 'NewTow', icon: 'tow-truck', title: 'road.tow.title' },
+  { screen: 'Restaurants', icon: 'silverware-fork-knife', title: 'road.restaurants.title' },
 ];
 
 export function ServiceScreen({ navigation }: TabProps<'Service'>) {

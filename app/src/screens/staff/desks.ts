@@ -1,14 +1,22 @@
 import { isOpen } from '@car-marketplace/contract/bookings/rules';
+import { isOpen as isOpenTow } from '@car-marketplace/contract/road/steps';
 
 import type { ScreenLink } from '../../components/shell/LinkRows';
 import type { Queue } from '../../components/staff/QueueTile';
 import { bookingDesk } from '../../services/bookings';
 import { chatDesk } from '../../services/chat';
 import { lending } from '../../services/lending';
+import { towDesk } from '../../services/road';
 import { sellDesk } from '../../services/selling';
 
 /** Work that waits for staff, each with its count. */
 export const queues: Queue[] = [
+  {
+    screen: 'TowDesk',
+    icon: 'tow-truck',
+    title: 'road.desk.title',
+    count: async () => (await towDesk.queue()).filter(({ status }) => isOpenTow(status)).length,
+  },
   {
     screen: 'ChatDesk',
     icon: 'chat-outline',

@@ -1,7 +1,7 @@
 import { pinpoint } from '@car-marketplace/contract/validation';
 import type { z } from 'zod';
 
-import { Refusal } from '../refusal';
+import { invalidField, Refusal } from '../refusal';
 
 const MAX_REPORTED_FIELDS = 20;
 
@@ -18,6 +18,14 @@ export function validated<S extends z.ZodType>(schema: S, value: unknown): z.out
   }
   const summary = Object.entries(fields).map(([field, problem]) => `${field}: ${problem}`);
   throw new Refusal('invalid_input', summary.join('; '), { fields });
+}
+
+export function parseJsonFile(bytes: Buffer): unknown {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch {
+    throw invalidField('body', 'invalid', 'The file is not complete JSON in UTF-8');
+  }
 }
 
 /** Validates one part of a request for Fastify. */

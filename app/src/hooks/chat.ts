@@ -123,7 +123,7 @@ export function useChatQueue(status: ThreadStatus) {
 }
 
 export function useDeskThread(id: string) {
-  return useQuery({ queryKey: [...chatKeys.desk, 'thread', id], queryFn: () => chatDesk.read(id) });
+  return useQuery({ queryKey: chatKeys.deskThread(id), queryFn: () => chatDesk.read(id) });
 }
 
 export function useCloseThread(thread: Thread, options: WriteOptions) {

@@ -1,4 +1,4 @@
-import type { Message, Thread } from '@car-marketplace/contract/chat/records';
+import type { Message, StaffThread, Thread } from '@car-marketplace/contract/chat/records';
 import { type InfiniteData, notifyManager, type QueryClient } from '@tanstack/react-query';
 
 import { outbox } from './outbox';
@@ -8,9 +8,13 @@ import { socket } from './socket';
 export const chatKeys = {
   threads: ['chat-threads'],
   desk: ['chat-desk'],
+  deskThread: (threadId: string) => ['chat-desk', 'thread', threadId],
   allMessages: ['chat-messages'],
   messages: (threadId: string) => ['chat-messages', threadId],
 } as const;
+
+/** Staff hear of every thread, and on a busy day a fetch for each would never finish. */
+const DESK_REFRESH_MS = 1000;
 
 type Pages = InfiniteData<{ items: Message[]; nextCursor: string | null }>;
 
@@ -41,7 +45,10 @@ export function takeInMessage(queryClient: QueryClient, message: Message): void 
 }
 
 function takeInThread(queryClient: QueryClient, thread: Thread): void {
-  fetchAgain(queryClient, chatKeys.desk);
+  queryClient.setQueryData<StaffThread>(
+    chatKeys.deskThread(thread.id),
+    known => known && { ...known, ...thread },
+  );
   if (thread.userId !== currentUserId()) return;
   queryClient.setQueryData<Thread[]>(
     chatKeys.threads,
@@ -53,7 +60,17 @@ function takeInThread(queryClient: QueryClient, thread: Thread): void {
 
 /** Keeps threads and messages in step with the socket, and fetches what a drop made it miss. */
 export function followChat(queryClient: QueryClient): () => void {
+  let deskTimer: ReturnType<typeof setTimeout> | undefined;
+  function refreshDeskSoon() {
+    deskTimer ??= setTimeout(() => {
+      deskTimer = undefined;
+      fetchAgain(queryClient, chatKeys.desk);
+    }, DESK_REFRESH_MS);
+  }
+
   const stops = [
+    () => clearTimeout(deskTimer),
+    socket.on('thread.status', refreshDeskSoon),
     socket.on('message.new', ({ message }) => takeInMessage(queryClient, message)),
     socket.on('thread.status', ({ thread }) => takeInThread(queryClient, thread)),
     socket.on('ready', () => {

@@ -2,7 +2,9 @@ import type { Message } from '@car-marketplace/contract/chat/records';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { useOnline } from '../../context/connectivity';
 import { useErrorText, useFormat, useT } from '../../i18n';
+import { failedWith } from '../../services/failure';
 import type { Unsent } from '../../services/outbox';
 import { radius, space, themed } from '../../theme';
 import { StoredPhoto } from '../photos/StoredPhoto';
@@ -24,7 +26,7 @@ function Bubble({ isOwn, text, photo, note, author }: BubbleProps) {
     <View
       role="group"
       aria-label={author}
-      style={[styles.bubble, isOwn ? styles.own : styles.other]}
+      style={[styles.bubble, isOwn ? styles.own : styles.other, !!photo && styles.wide]}
     >
       {photo}
       {text !== '' && (
@@ -90,6 +92,7 @@ export function UnsentBubble({ message, onRetry, onDiscard }: UnsentBubbleProps)
   const errorText = useErrorText();
   const styles = useStyles();
   const { text, photoUri: uri, isSending, error } = message;
+  const isReasonGone = useOnline() && failedWith(error, 'offline');
   return (
     <Stack gap="xs">
       <Bubble
@@ -102,7 +105,7 @@ export function UnsentBubble({ message, onRetry, onDiscard }: UnsentBubbleProps)
       {!isSending && (
         <View style={styles.failure}>
           <FieldNote error={t('chat.notSent')} />
-          {error ? (
+          {error && !isReasonGone ? (
             <Text variant="caption" color="secondary" style={styles.note}>
               {errorText(error)}
             </Text>
@@ -144,7 +147,8 @@ const useStyles = themed(colors => ({
     backgroundColor: colors.surface,
   },
   note: { textAlign: 'right' },
-  photo: { width: 190, height: 150, marginTop: space.xs, borderRadius: radius.field },
+  wide: { width: '75%' },
+  photo: { width: '100%', aspectRatio: 4 / 3, marginTop: space.xs, borderRadius: radius.field },
   expand: { position: 'absolute', left: space.xs, bottom: space.xs },
   wholePhoto: { width: '100%', aspectRatio: 3 / 4, borderRadius: radius.card },
   failure: { alignItems: 'flex-end', gap: space.xs },

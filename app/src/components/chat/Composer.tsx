@@ -9,6 +9,7 @@ import { type PhotoOrigin, pickPhotos } from '../../services/device/photoPicker'
 import { radius, size, space, themed, typography, useColors } from '../../theme';
 import { LeaveQuestion } from '../shell/LeaveQuestion';
 import { FieldNote, IconButton, Photo, Row } from '../ui';
+import { useFieldStyles } from '../ui/Field';
 
 const MAX_PHOTOS = 5;
 const MAX_LINES = 5;
@@ -17,12 +18,14 @@ export function Composer({ to, onSent }: { to: ThreadAddress; onSent: () => void
   const t = useT();
   const errorText = useErrorText();
   const styles = useStyles();
+  const field = useFieldStyles();
   const colors = useColors();
   const outbox = useOutbox(to);
   const signalTyping = useTypingSignal(to);
   const [typed, setTyped] = useState('');
   const [photoUris, setPhotoUris] = useState<string[]>([]);
   const [height, setHeight] = useState(0);
+  const [isFocused, setFocused] = useState(false);
 
   const text = typed.trim();
   const hasContent = text !== '' || photoUris.length > 0;
@@ -66,7 +69,7 @@ export function Composer({ to, onSent }: { to: ThreadAddress; onSent: () => void
       )}
       {excess > 0 && <FieldNote error={t('chat.tooLong', { excess })} />}
       <Row style={styles.line}>
-        <View style={styles.pill}>
+        <View style={[styles.pill, isFocused && field.focused]}>
           <TextInput
             multiline
             aria-label={t('chat.message')}
@@ -74,6 +77,8 @@ export function Composer({ to, onSent }: { to: ThreadAddress; onSent: () => void
             placeholder={t('chat.message')}
             placeholderTextColor={colors.placeholder}
             value={typed}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
             onChangeText={next => {
               setTyped(next);
               signalTyping();

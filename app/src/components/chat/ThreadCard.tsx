@@ -3,7 +3,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useHasUnsent } from '../../hooks/chat';
 import { useFormat, useT } from '../../i18n';
-import { factLine } from '../../utils/cars';
 import { Badge, Card, Icon, IconDisc, Row, Stack, Text } from '../ui';
 import { STATUS_TONES, TOPIC_ICONS } from './looks';
 
@@ -27,8 +26,9 @@ export function ThreadCard({ topic, thread, clientName, ...card }: ThreadCardPro
       <Row gap="md">
         <IconDisc name={TOPIC_ICONS[topic]} />
         <Stack grow gap="xs">
-          <Text variant="strong">{factLine(t(`chat.topics.${topic}`), clientName)}</Text>
-          <Text variant="small" color="secondary" numberOfLines={2}>
+          <Text variant="strong">{t(`chat.topics.${topic}`)}</Text>
+          {clientName ? <Text variant="label">{clientName}</Text> : null}
+          <Text variant="small" color="secondary" numberOfLines={last && 2}>
             {last ? last.text || t('chat.photo') : t(`chat.topicHints.${topic}`)}
           </Text>
           {(thread !== undefined || hasUnsent) && (

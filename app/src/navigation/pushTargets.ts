@@ -36,7 +36,8 @@ const TARGETS: { [Topic in PushTopic]: (content: PushContent & { topic: Topic })
   auctions: () => ({ opens: ['Tabs', { screen: 'Catalog' }] }),
 };
 
-export function targetOf<Topic extends PushTopic>(content: PushContent & { topic: Topic }): Target {
-  const topic: Topic = content.topic;
+function lookUp<Topic extends PushTopic>(topic: Topic, content: PushContent & { topic: Topic }) {
   return TARGETS[topic](content);
 }
+
+export const targetOf = (content: PushContent): Target => lookUp(content.topic, content);

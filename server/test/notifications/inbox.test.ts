@@ -8,7 +8,7 @@ import { useServer } from '../support/server';
 import { connectAs } from '../support/socket';
 
 const server = useServer();
-const content = { topic: 'chat', threadId: randomUUID() };
+const content = { topic: 'chat', threadId: randomUUID(), about: 'breakdown' };
 const tell = ({ user }) =>
   server.platform.transaction(tx => notify(server.platform, tx, [{ userId: user.id, content }]));
 const inboxOf = async client => (await ok(client.get('/notifications'))).items;

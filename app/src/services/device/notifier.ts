@@ -36,7 +36,7 @@ function hear({ type, detail }: Event): void {
 }
 
 // Notifee wants this handler before React starts.
-notifee.onBackgroundEvent(event => Promise.resolve(hear(event)));
+notifee.onBackgroundEvent(event => Promise.resolve(event).then(hear));
 
 /** Android reads a notification's text as HTML. */
 function asPlainText(text: string): string {

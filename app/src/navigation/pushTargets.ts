@@ -1,6 +1,7 @@
 import type { PushContent, PushTopic } from '@car-marketplace/contract/notifications/records';
 import type { QueryKey } from '@tanstack/react-query';
 
+import { lotKeys } from '../hooks/auctions';
 import { carKeys } from '../hooks/catalog';
 import { allOwnerKeys } from '../hooks/ownerKeys';
 import { towKeys } from '../hooks/tows';
@@ -33,7 +34,7 @@ const TARGETS: { [Topic in PushTopic]: (content: PushContent & { topic: Topic })
 
   chat: ({ about }) => ({ opens: ['Thread', { topic: about }], quietOnScreen: true }),
 
-  auctions: () => ({ opens: ['Tabs', { screen: 'Catalog' }] }),
+  auctions: ({ lotId }) => ({ opens: ['Lot', { lotId }], refreshes: [lotKeys.all, carKeys.all] }),
 };
 
 function lookUp<Topic extends PushTopic>(topic: Topic, content: PushContent & { topic: Topic }) {

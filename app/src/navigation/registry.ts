@@ -236,6 +236,36 @@ export const screens: { [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> }
     title: 'road.restaurants.title',
     load: async () => (await import('../screens/road/RestaurantsScreen')).RestaurantsScreen,
   },
+  Lots: {
+    path: 'lots',
+    access: 'user',
+    title: 'auctions.title',
+    load: async () => (await import('../screens/auctions/LotsScreen')).LotsScreen,
+  },
+  Lot: {
+    path: 'lots/:lotId',
+    access: 'user',
+    title: 'auctions.lot',
+    load: async () => (await import('../screens/auctions/LotScreen')).LotScreen,
+  },
+  LotDesk: {
+    path: 'staff/lots',
+    access: 'staff',
+    title: 'auctions.title',
+    load: async () => (await import('../screens/auctions/LotDeskScreen')).LotDeskScreen,
+  },
+  OpenLot: {
+    path: 'staff/stock/:carId/lot',
+    access: 'staff',
+    title: 'auctions.open.title',
+    load: async () => (await import('../screens/auctions/OpenLotScreen')).OpenLotScreen,
+  },
+  Searches: {
+    path: 'profile/searches',
+    access: 'user',
+    title: 'searches.title',
+    load: async () => (await import('../screens/searches/SearchesScreen')).SearchesScreen,
+  },
   EditProfile: {
     path: 'profile/edit',
     access: 'user',

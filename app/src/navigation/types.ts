@@ -44,6 +44,11 @@ export type ScreenRoutes = {
   Tow: { towId: string };
   TowDesk: undefined;
   Restaurants: undefined;
+  Lots: undefined;
+  Lot: { lotId: string };
+  LotDesk: undefined;
+  OpenLot: { carId: string };
+  Searches: undefined;
   EditProfile: undefined;
   NotificationSettings: undefined;
   Staff: undefined;

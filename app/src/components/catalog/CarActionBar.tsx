@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../i18n';
 import type { TypedTerms } from '../../utils/loans';
+import { GoToLotButton } from '../auctions/AuctionButtons';
 import { BookViewingButton } from '../bookings/BookViewingButton';
 import { ApplyButton } from '../loan/ApplyButton';
 import { PaymentHint } from '../loan/PaymentHint';
@@ -19,7 +20,11 @@ export function CarActionBar({ car, terms }: { car: Car; terms: TypedTerms | und
       </Row>
       <Row>
         <BookViewingButton car={car} style={styles.action} />
-        <ApplyButton car={car} chosen={terms} style={styles.action} />
+        {car.lotId ? (
+          <GoToLotButton lotId={car.lotId} style={styles.action} />
+        ) : (
+          <ApplyButton car={car} chosen={terms} style={styles.action} />
+        )}
       </Row>
     </Stack>
   );

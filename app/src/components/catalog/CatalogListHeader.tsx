@@ -6,6 +6,7 @@ import { useCarOptions, useFilterLabels } from '../../hooks/carWords';
 import { useFormat, useT } from '../../i18n';
 import { space } from '../../theme';
 import type { CarSearch } from '../../utils/carSearch';
+import { SaveSearchChip } from '../searches/SaveSearchChip';
 import { Button, Chip, ChipGroup, OptionSheet, Row, Text } from '../ui';
 
 interface CatalogListHeaderProps {
@@ -41,6 +42,7 @@ export function CatalogListHeader({ search, total, onChange }: CatalogListHeader
             onPress={() => onChange({ sort, filters: { ...filters, [name]: undefined } })}
           />
         ))}
+        <SaveSearchChip search={search} />
       </View>
       <Row spread wrap gap="xs">
         <Text variant="label" color="secondary" aria-live="polite">

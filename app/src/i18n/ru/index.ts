@@ -1,3 +1,4 @@
+export { auctions } from './auctions';
 export { auth } from './auth';
 export { bookings } from './bookings';
 export { catalog } from './catalog';
@@ -13,6 +14,7 @@ export { notifications } from './notifications';
 export { photos } from './photos';
 export { profile } from './profile';
 export { road } from './road';
+export { searches } from './searches';
 export { selling } from './selling';
 export { shell } from './shell';
 export { stock } from './stock';

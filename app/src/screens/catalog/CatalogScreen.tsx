@@ -3,6 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 
+import { AuctionsButton } from '../../components/auctions/AuctionButtons';
 import { CarCard, BlankCarCard } from '../../components/catalog/CarCard';
 import { CatalogListHeader } from '../../components/catalog/CatalogListHeader';
 import { CatalogSearchBar } from '../../components/catalog/CatalogSearchBar';
@@ -25,7 +26,7 @@ export function CatalogScreen({ navigation, route }: TabProps<'Catalog'>) {
   const open = (car: Car) => navigation.navigate('CarDetails', { carId: car.id });
 
   return (
-    <Screen title={t('catalog.title')} scroll={false} padded={false}>
+    <Screen title={t('catalog.title')} action={<AuctionsButton />} scroll={false} padded={false}>
       <CatalogSearchBar
         filters={search.filters}
         onChange={filters => show({ ...search, filters })}

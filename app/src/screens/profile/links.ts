@@ -9,6 +9,7 @@ export const staffModeLink: ScreenLink = {
 /** The user's own records. Guests do not see these. */
 export const recordLinks: ScreenLink[] = [
   { screen: 'Garage', icon: 'car-outline', title: 'garage.title' },
+  { screen: 'Searches', icon: 'magnify', title: 'searches.title' },
   { screen: 'Bookings', icon: 'calendar-check-outline', title: 'bookings.mine' },
   { screen: 'Loans', icon: 'bank-outline', title: 'loan.list.title' },
   { screen: 'NotificationSettings', icon: 'bell-outline', title: 'notifications.title' },

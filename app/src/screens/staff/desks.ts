@@ -3,6 +3,7 @@ import { isOpen as isOpenTow } from '@car-marketplace/contract/road/steps';
 
 import type { ScreenLink } from '../../components/shell/LinkRows';
 import type { Queue } from '../../components/staff/QueueTile';
+import { auctionDesk } from '../../services/auctions';
 import { bookingDesk } from '../../services/bookings';
 import { chatDesk } from '../../services/chat';
 import { lending } from '../../services/lending';
@@ -40,6 +41,12 @@ export const queues: Queue[] = [
     icon: 'car-key',
     title: 'lending.handovers.title',
     count: lending.countHandovers,
+  },
+  {
+    screen: 'LotDesk',
+    icon: 'gavel',
+    title: 'auctions.desk.wins',
+    count: async () => (await auctionDesk.list()).filter(lot => lot.outcome === 'won').length,
   },
 ];
 

@@ -1,0 +1,17 @@
+export const searches = {
+  title: 'Saved searches',
+  save: 'Save search',
+  saved: 'Search saved. We will tell you of new cars.',
+  view: 'View',
+  allCars: 'All cars',
+  open: 'Show cars',
+  alerts: 'Alerts',
+  alertsHint: 'New cars, at most once an hour',
+  muted: 'Notifications about saved searches are off, so no alerts will come.',
+  deleteQuestion: 'Delete this search?',
+  deleteConfirm: 'Delete search',
+  deleted: 'Search deleted',
+  empty: 'No saved searches',
+  emptyHint: 'Set filters in the catalog and tap “Save search” to hear of new cars.',
+  errors: { too_many_searches: 'You can keep {{limit}} searches. Delete one in Profile first.' },
+};

@@ -36,6 +36,7 @@ const collection = z.object({
     .max(MAX_PLACES_IN_FILE, `a file holds at most ${MAX_PLACES_IN_FILE}`),
 });
 
+const placeName = text(200).normalize();
 const kind = maybe(z.enum(RESTAURANT_KINDS, `must be one of ${RESTAURANT_KINDS.join(', ')}`));
 const osmId = maybe(z.union([z.int(), text(50)]));
 
@@ -51,11 +52,11 @@ const feature = z.object({
     'must be a Point',
   ),
   properties: z.object({
-    name: text(200),
-    'name:en': maybe(text(200)),
+    name: placeName,
+    'name:en': maybe(placeName),
     kind,
     amenity: kind,
-    address: maybe(optionalText(MAX_ADDRESS_LENGTH)),
+    address: maybe(optionalText(MAX_ADDRESS_LENGTH).normalize()),
     nearestParkingM: maybe(numeric(z.number().min(0).max(MAX_PARKING_DISTANCE_M))),
     osmId,
     '@id': osmId,

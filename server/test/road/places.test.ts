@@ -70,8 +70,13 @@ describe('an import', () => {
     expect(await near(10, 10)).toEqual([stored[0], { ...stored[1], name: 'New' }]);
   });
 
-  it("reads Overpass's names, after a byte order mark", async () => {
-    const tags = { '@id': 'node/1', amenity: 'fast_food', name: 'Ёж', 'name:en': 'Hedgehog' };
+  it("reads Overpass's names, with a byte order mark and decomposed letters", async () => {
+    const tags = {
+      '@id': 'node/1',
+      amenity: 'fast_food',
+      name: 'Ёж'.normalize('NFD'),
+      'name:en': 'Hedgehog',
+    };
     await ok(send(`\uFEFF${fileOf([place(20, 20, tags)], { copyright: 'ODbL' })}`));
     expect(await near(20, 20)).toMatchObject([
       { name: 'Ёж', englishName: 'Hedgehog', kind: 'fast_food', attribution: 'ODbL' },

@@ -1,7 +1,8 @@
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, StyleSheet } from 'react-native';
 
 import type { useWhereabouts } from '../../hooks/places';
 import { useT } from '../../i18n';
+import { space } from '../../theme';
 import { Button, Notice, Row } from '../ui';
 
 interface LocationNoticeProps {
@@ -17,7 +18,7 @@ export function LocationNotice({ whereabouts, text }: LocationNoticeProps) {
   if (!problem) return null;
   return (
     <Notice icon="crosshairs-off" title={t(`road.location.${problem}`)} text={text}>
-      <Row wrap>
+      <Row wrap style={styles.buttons}>
         <Button
           label={t('road.location.retry')}
           busy={whereabouts.isFetching}
@@ -35,3 +36,6 @@ export function LocationNotice({ whereabouts, text }: LocationNoticeProps) {
     </Notice>
   );
 }
+
+// Lines the buttons' words up with the text above them.
+const styles = StyleSheet.create({ buttons: { marginLeft: -space.lg } });

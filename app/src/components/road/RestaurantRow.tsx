@@ -5,7 +5,7 @@ import { useT } from '../../i18n';
 import { useDistance } from '../../i18n/distance';
 import { factLine } from '../../utils/cars';
 import { coordinatesOf } from '../../utils/places';
-import { type IconName, ListRow, Text } from '../ui';
+import { type IconName, ListRow } from '../ui';
 
 const ICONS: Record<Restaurant['kind'], IconName> = {
   restaurant: 'silverware-fork-knife',
@@ -24,18 +24,18 @@ export function RestaurantRow({ restaurant, onPress }: RestaurantRowProps) {
   const distance = useDistance();
   const placeName = usePlaceName();
   const { kind, nearestParkingM, distanceM, address } = restaurant;
-  const parking =
-    nearestParkingM === null
-      ? null
-      : t('road.restaurants.parking', { distance: distance(nearestParkingM) });
-  const facts = factLine(t(`road.restaurants.kinds.${kind}`), parking);
+  const lines = [
+    factLine(distance(distanceM), t(`road.restaurants.kinds.${kind}`)),
+    nearestParkingM !== null &&
+      t('road.restaurants.parking', { distance: distance(nearestParkingM) }),
+    !onPress && (address ?? coordinatesOf(restaurant)),
+  ];
   return (
     <ListRow
       icon={ICONS[kind]}
       tone={onPress ? 'accent' : 'error'}
       title={placeName(restaurant)}
-      subtitle={onPress ? facts : `${facts}\n${address ?? coordinatesOf(restaurant)}`}
-      trailing={<Text variant="label">{distance(distanceM)}</Text>}
+      subtitle={lines.filter(Boolean).join('\n')}
       onPress={onPress}
     />
   );

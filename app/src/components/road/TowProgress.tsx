@@ -28,7 +28,7 @@ export function TowProgress({ tow: { status, updatedAt } }: { tow: Tow }) {
           {TOW_COURSE.map((step, position) => (
             <Row key={step}>
               <Icon
-                name={position <= reached ? 'check-circle' : 'circle-outline'}
+                name={position <= reached ? 'check-circle' : 'circle-medium'}
                 color={position <= reached ? 'success' : 'outline'}
               />
               <Text variant={step === status ? 'label' : 'small'}>

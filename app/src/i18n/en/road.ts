@@ -81,7 +81,7 @@ export const road = {
     withoutLocation: 'Distances are from the city centre.',
     mapLabel: 'Map of the restaurants listed below',
     kinds: { restaurant: 'Restaurant', cafe: 'Café', fast_food: 'Fast food' },
-    parking: 'parking {{distance}} away',
+    parking: 'Parking {{distance}} away',
     caveat:
       'Distances are in a straight line. A car park may not belong to the restaurant, and may charge.',
     empty: 'No restaurants here',

@@ -4,12 +4,13 @@ import { View } from 'react-native';
 
 import { useT } from '../../i18n';
 import { useDistance } from '../../i18n/distance';
-import { type Palette, useColors } from '../../theme';
+import { useColors } from '../../theme';
 import { type Pin, PIN_COLORS, type PinMapProps, useMapFrame } from './pins';
 
 const PIN_SHAPE = 'M0 0C-3-7-11-12-11-21a11 11 0 0 1 22 0C11-12 3-7 0 0Z';
 const PIN_HEIGHT = 32;
 const RINGS = [1, 2, 3, 4, 5, 6];
+const BACK_TO_FRONT: Pin['kind'][] = ['place', 'chosen', 'user'];
 const LONGEST_TITLE = 28;
 
 /** The largest of 1, 2, 5, 10, 20… that is not above the figure. */
@@ -46,7 +47,7 @@ export function PinMap(props: PinMapProps) {
         aria-label={label}
         width="100%"
         height="100%"
-        fontFamily="system-ui, sans-serif"
+        fontFamily='-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif'
         fontSize={12}
         cursor={onPointPress && 'crosshair'}
         onClick={pressPoint}
@@ -59,7 +60,7 @@ export function PinMap(props: PinMapProps) {
             <path d="M-999 0H999M0-999V999" strokeDasharray="2 5" />
           </g>
           {[...pins]
-            .sort((a, b) => Number(a.kind === 'chosen') - Number(b.kind === 'chosen'))
+            .sort((a, b) => BACK_TO_FRONT.indexOf(a.kind) - BACK_TO_FRONT.indexOf(b.kind))
             .map(pin => (
               <g
                 key={pin.id}
@@ -67,7 +68,7 @@ export function PinMap(props: PinMapProps) {
                 cursor={onPinPress && 'pointer'}
                 onClick={() => onPinPress?.(pin.id)}
               >
-                <Mark pin={pin} colors={colors} />
+                <Mark pin={pin} isNamed={pins.length === 1} />
               </g>
             ))}
         </svg>
@@ -85,7 +86,9 @@ export function PinMap(props: PinMapProps) {
   );
 }
 
-function Mark({ pin: { kind, title }, colors }: { pin: Pin; colors: Palette }) {
+/** Among several pins, a name would cover the others. */
+function Mark({ pin: { kind, title }, isNamed }: { pin: Pin; isNamed: boolean }) {
+  const colors = useColors();
   const fill = colors[PIN_COLORS[kind]];
   return (
     <>
@@ -98,7 +101,7 @@ function Mark({ pin: { kind, title }, colors }: { pin: Pin; colors: Palette }) {
           <circle cy={-21} r={4} fill={colors.surface} />
         </>
       )}
-      {kind === 'chosen' && (
+      {isNamed && (
         <text
           y={15}
           textAnchor="middle"

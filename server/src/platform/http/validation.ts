@@ -23,8 +23,9 @@ export function validated<S extends z.ZodType>(schema: S, value: unknown): z.out
 export function parseJsonFile(bytes: Buffer): unknown {
   try {
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  } catch {
-    throw invalidField('body', 'invalid', 'The file is not complete JSON in UTF-8');
+  } catch (error) {
+    const cause = error instanceof Error ? `: ${error.message}` : '';
+    throw invalidField('body', 'invalid', `The file is not complete JSON in UTF-8${cause}`);
   }
 }
 

@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 
 import { useUser } from '../context/session';
 import { toast } from '../context/toasts';
@@ -39,17 +39,18 @@ export function Routes() {
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef();
   const [isReady, setReady] = useState(false);
+  const expiryCount = useSyncExternalStore(expiries.subscribe, expiries.get);
+  const expiriesHandled = useRef(expiryCount);
 
-  useEffect(
-    () =>
-      expiries.subscribe(() => {
-        toast(t('auth.errors.session_ended'), 'warning');
-        // Any other screen turns into Sign-in by itself.
-        const shown = entries[navigation.getCurrentRoute()?.name ?? ''];
-        if (shown?.access === 'guest') navigation.navigate('SignIn');
-      }),
-    [navigation, t],
-  );
+  // The first calls after start may find the session ended before there is a screen to leave.
+  useEffect(() => {
+    if (!isReady || expiriesHandled.current === expiryCount) return;
+    expiriesHandled.current = expiryCount;
+    toast(t('auth.errors.session_ended'), 'warning');
+    // Any other screen turns into Sign-in by itself.
+    const shown = entries[navigation.getCurrentRoute()?.name ?? ''];
+    if (shown?.access === 'guest') navigation.navigate('SignIn');
+  }, [expiryCount, isReady, navigation, t]);
 
   return (
     <NavigationContainer

@@ -9,7 +9,7 @@ export const size = {
   target: 44,
   field: 50,
   largeButton: 56,
-  /** The app keeps a phone's width on a tablet or a desktop. */
+  /** The widest that a dialog, or the app in a browser, gets. */
   column: 480,
 } as const;
 

@@ -1,11 +1,11 @@
 import type { Car } from '@car-marketplace/contract/catalog/records';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { useT } from '../../i18n';
 import { imageSource } from '../../services/imageSources';
-import { radius, space, themed } from '../../theme';
+import { radius, size, space, themed } from '../../theme';
 import { carTitle, picturesOf } from '../../utils/cars';
 import { Badge, IconButton, Photo, Row } from '../ui';
 
@@ -13,27 +13,29 @@ const PHOTO_RATIO = 3 / 2;
 const MAX_DOTS = 8;
 /** A swipe must be this far sideways, so that the page can still scroll under a thumb. */
 const SWIPE_SLOP = 10;
-const FLICK_SECONDS = 0.2;
 
 export function CarGallery({ car }: { car: Car }) {
   const t = useT();
   const styles = useStyles();
   const carousel = useRef<CarouselRef>(null);
   const [shown, setShown] = useState(0);
+  // The carousel waits for a width, so it starts with the likely one.
+  const [width, setWidth] = useState(() => Math.min(Dimensions.get('window').width, size.column));
   const pictures = picturesOf(car);
   const total = pictures.length;
 
   return (
-    <View style={styles.gallery}>
+    <View
+      style={styles.gallery}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(known => layout.width || known)}
+    >
       <Carousel
         ref={carousel}
         data={pictures}
+        itemSize={width}
         loop={false}
         scrollEnabled={total > 1}
         renderWindowSize={3}
-        // The default, "page", throws back a drag that ends at rest, however far it went.
-        snapMode="nearest"
-        snapMomentum={FLICK_SECONDS}
         onSnapToItem={setShown}
         onConfigurePanGesture={pan => {
           pan.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP]);

@@ -11,7 +11,7 @@ export function AuctionsButton() {
   const navigation = useNavigation();
   return (
     <Button
-      variant="secondary"
+      variant="plain"
       icon="gavel"
       label={t('auctions.title')}
       onPress={() => gate(() => navigation.navigate('Lots'))}

@@ -25,7 +25,7 @@ export function LotFigures({ lot, large }: { lot: AuctionLot; large?: boolean })
         </Text>
       </View>
       {status !== 'ended' && (
-        <View accessible role="timer" style={styles.timer}>
+        <View accessible role="timer">
           <Text variant="small" color="secondary">
             {t(status === 'live' ? 'auctions.endsIn' : 'auctions.startsIn')}
           </Text>
@@ -39,6 +39,5 @@ export function LotFigures({ lot, large }: { lot: AuctionLot; large?: boolean })
 }
 
 const styles = StyleSheet.create({
-  timer: { alignItems: 'flex-end' },
   digits: { fontVariant: ['tabular-nums'] },
 });

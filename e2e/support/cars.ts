@@ -1,0 +1,6 @@
+import { createRequire } from 'node:module';
+
+// The app's folder is CommonJS.
+export const { publishLoanCar }: typeof import('../../app/test/support/loans') = createRequire(
+  import.meta.url,
+)('../../app/test/support/loans');

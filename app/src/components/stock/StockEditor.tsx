@@ -81,6 +81,15 @@ export function StockEditor({ car }: { car?: StaffCar }) {
           <Button label={t('stock.relist')} disabled={photosPending} onPress={relist} />
         </Notice>
       )}
+      {car && !car.hold && !isOffSale && (
+        <Button
+          variant="secondary"
+          icon="gavel"
+          disabled={form.formState.isDirty}
+          label={t('auctions.open.title')}
+          onPress={() => navigation.dispatch(StackActions.replace('OpenLot', { carId: car.id }))}
+        />
+      )}
       <CarFields {...fields} />
       <SaleFields {...fields} />
       <StockPhotos {...fields} onPendingChange={setPhotosPending} />

@@ -49,6 +49,8 @@ export function BidForm({ lot }: { lot: BidderLot }) {
         onChange={next => {
           setTyped(next);
           setWasTried(false);
+          // A retry would send the amount from before the edit.
+          if (bid.error) bid.reset();
         }}
         onSubmitEditing={ask}
       />

@@ -2,7 +2,7 @@ import { type HistoryCheck, historyCheck } from '@car-marketplace/contract/histo
 import { normaliseVin } from '@car-marketplace/contract/vin';
 import { z } from 'zod';
 
-import { validated } from '../../platform/http/validation';
+import { parseJsonFile, validated } from '../../platform/http/validation';
 import { invalidField } from '../../platform/refusal';
 import { avtocodFormat, avtocodIdentifiers } from './format';
 import { readLegalBlocks } from './legal';
@@ -13,12 +13,7 @@ const wrapped = z.object({ content: z.record(z.string(), z.unknown()) });
 const apiReply = z.object({ data: z.tuple([wrapped]) });
 
 export function parseAvtocodContent(bytes: Buffer): unknown {
-  let json: unknown;
-  try {
-    json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  } catch {
-    throw invalidField('body', 'invalid', 'The file is not complete JSON in UTF-8');
-  }
+  const json = parseJsonFile(bytes);
   const report = apiReply.safeParse(json).data?.data[0] ?? wrapped.safeParse(json).data;
   return report ? report.content : json;
 }

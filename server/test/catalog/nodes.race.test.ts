@@ -1,26 +1,18 @@
 import { eq, sql } from 'drizzle-orm';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 
 import { cars } from '../../src/catalog/tables';
-import { openPostgres } from '../../src/platform/database/postgres';
 import { hold, MOSCOW_DEALERSHIP, newVin, publishCar } from '../support/cars';
 import { ok } from '../support/client';
-import { startServer } from '../support/server';
+import { useTwoNodes } from '../support/nodes';
 
 const SOON = { timeout: 20_000 };
 
-let first, second, staff;
+const [first, second] = useTwoNodes();
+let staff;
 
 beforeAll(async () => {
-  first = await startServer();
-  const { keys, log } = first.platform;
-  second = await startServer({ keys, database: await openPostgres(first.database.url, log) });
   staff = await first.signInStaff();
-});
-
-afterAll(async () => {
-  await second.close();
-  await first.close();
 });
 
 const priceOnSecond = async car => (await second.guest.get(`/cars/${car.id}`)).body.priceRub;

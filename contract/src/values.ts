@@ -7,9 +7,11 @@ export const id = z.guid();
 export const byId = z.object({ id });
 
 export const isoDate = z.iso.date('invalid_date').refine(date => date >= '1800', 'invalid_date');
-export const instant = z.iso
-  .datetime({ offset: true, error: 'invalid_date' })
-  .refine(moment => moment >= '1800' && moment < '9000', 'invalid_date');
+// Judged in UTC, as replies are written. Older offsets may have seconds, which `Date` cannot read.
+export const instant = z.iso.datetime({ offset: true, error: 'invalid_date' }).refine(moment => {
+  const year = new Date(moment).getUTCFullYear();
+  return year >= 1950 && year < 9000;
+}, 'invalid_date');
 
 export const rub = z.int().min(0).max(MAX_RUB);
 export const mileageKm = z.int().min(0).max(MAX_MILEAGE_KM);

@@ -48,6 +48,7 @@ CREATE TABLE "users" (
 	"role" text DEFAULT 'client' NOT NULL,
 	"gov_verified" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"erase_again_at" timestamp (3) with time zone,
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
@@ -433,6 +434,7 @@ CREATE INDEX "lots_leader_id_index" ON "lots" USING btree ("leader_id") WHERE (o
 CREATE INDEX "lots_ends_at_index" ON "lots" USING btree ("ends_at") WHERE (outcome is null or outcome = 'won');--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_erase_again_at_index" ON "users" USING btree ("erase_again_at") WHERE "users"."erase_again_at" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_user_id_index" ON "bookings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bookings_car_ref_index" ON "bookings" USING btree ("car_ref");--> statement-breakpoint
 CREATE INDEX "bookings_dealership_id_slot_start_index" ON "bookings" USING btree ("dealership_id","slot_start");--> statement-breakpoint

@@ -1,4 +1,5 @@
-import { eq, inArray } from 'drizzle-orm';
+import { addMinutes } from 'date-fns';
+import { eq, inArray, lte } from 'drizzle-orm';
 
 import type { Platform } from '../platform/platform';
 import { idempotentWrites } from '../platform/tables';
@@ -6,7 +7,10 @@ import { accountErased } from './events';
 import { endSessions } from './sessions';
 import { sessions, signInCodes, users } from './tables';
 
-export function eraseAccount(platform: Platform, userId: string): Promise<void> {
+/** Longer than any request may take. */
+const STRAGGLER_MINUTES = 5;
+
+function erase(platform: Platform, userId: string, eraseAgainAt: Date | null): Promise<void> {
   return platform.transaction(async tx => {
     await platform.events.publish(tx, accountErased, { userId });
     await endSessions(platform, tx, eq(sessions.userId, userId));
@@ -15,7 +19,27 @@ export function eraseAccount(platform: Platform, userId: string): Promise<void> 
     await tx.delete(signInCodes).where(inArray(signInCodes.phone, phone));
     await tx
       .update(users)
-      .set({ phone: null, name: null, city: null, role: 'client', govVerified: false })
+      .set({
+        phone: null,
+        name: null,
+        city: null,
+        role: 'client',
+        govVerified: false,
+        eraseAgainAt,
+      })
       .where(eq(users.id, userId));
   });
+}
+
+export function eraseAccount(platform: Platform, userId: string): Promise<void> {
+  return erase(platform, userId, addMinutes(platform.clock.now(), STRAGGLER_MINUTES));
+}
+
+/** A request that was admitted before a deletion, such as an upload, may store its data after it. */
+export async function eraseStragglers(platform: Platform): Promise<void> {
+  const due = await platform.db
+    .select({ id: users.id })
+    .from(users)
+    .where(lte(users.eraseAgainAt, platform.clock.now()));
+  for (const { id } of due) await erase(platform, id, null);
 }

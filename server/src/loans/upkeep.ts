@@ -42,7 +42,7 @@ async function followCars(tx: Transaction, carIds: string[], now: Date): Promise
   }
 }
 
-async function eraseUnsigned(tx: Transaction, userId: string): Promise<void> {
+async function eraseAllButContracts(tx: Transaction, userId: string): Promise<void> {
   const ofUser = eq(loans.userId, userId);
   const own = await tx
     .select({ handover: loans.handoverStatus })
@@ -53,6 +53,7 @@ async function eraseUnsigned(tx: Transaction, userId: string): Promise<void> {
     throw new Refusal('account_in_use', 'A signed loan awaits its handover');
   }
   await tx.delete(loans).where(and(ofUser, ne(loans.status, 'signed')));
+  await tx.update(loans).set({ answers: null, previousAnswers: null }).where(ofUser);
 }
 
 async function recordLapses(tx: Transaction, now: Date): Promise<number> {
@@ -83,7 +84,7 @@ async function eraseEnded(tx: Transaction, now: Date): Promise<number> {
 export function loanUpkeep(platform: Platform): void {
   const { events, sweeps, clock } = platform;
   events.during(carsChanged, (tx, { carIds }) => followCars(tx, carIds, clock.now()));
-  events.during(accountErased, (tx, { userId }) => eraseUnsigned(tx, userId));
+  events.during(accountErased, (tx, { userId }) => eraseAllButContracts(tx, userId));
 
   sweeps.every('end and erase old loan applications', SWEEP_SECONDS, async () => {
     for (const batchOf of [recordLapses, eraseEnded]) {

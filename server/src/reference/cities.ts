@@ -93,8 +93,8 @@ export const BUILT_IN_CITIES: City[] = LARGEST_FIRST.map(([name, englishName, la
   lng,
 }));
 
-export const CITY_NICKNAMES: Partial<Record<string, string[]>> = {
-  Москва: ['мск', 'moskva'],
-  'Санкт-Петербург': ['спб', 'питер', 'с.-петербург', 'st petersburg'],
-  Екатеринбург: ['екб', 'ekaterinburg'],
-};
+export const CITY_NICKNAMES = new Map([
+  ['Москва', ['мск', 'moskva']],
+  ['Санкт-Петербург', ['спб', 'питер', 'с.-петербург', 'st petersburg']],
+  ['Екатеринбург', ['екб', 'ekaterinburg']],
+]);

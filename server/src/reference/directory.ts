@@ -124,7 +124,7 @@ export class Directory {
   }
 
   private addCity(city: City): void {
-    const spellings = [city.englishName, ...(CITY_NICKNAMES[city.name] ?? [])];
+    const spellings = [city.englishName, ...(CITY_NICKNAMES.get(city.name) ?? [])];
     const known = this.cities.add({ name: city.name, spellings }, () => ({
       name: city.name,
       spellings: [],

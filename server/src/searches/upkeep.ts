@@ -1,4 +1,4 @@
-import { lockAccount } from '../auth/accountLock';
+import { lockAccountRow } from '../auth/accountLock';
 import { accountErased } from '../auth/events';
 import type { Catalog } from '../catalog/catalog';
 import { carsPublished } from '../catalog/events';
@@ -15,7 +15,7 @@ export function searchUpkeep(platform: Platform, catalog: Catalog): void {
   sweeps.every('forget seen arrivals', 3600, () => forgetSeenArrivals(db, clock.now()));
 
   events.during(accountErased, async (tx, { userId }) => {
-    await lockAccount(tx, userId);
+    await lockAccountRow(tx, userId);
     await tx.delete(savedSearches).where(isOwnedBy(userId));
   });
 }

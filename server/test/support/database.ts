@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
+import { PGlite } from '@electric-sql/pglite';
+import { btree_gist } from '@electric-sql/pglite/contrib/btree_gist';
 import pg from 'pg';
 import { inject } from 'vitest';
 
@@ -12,8 +14,8 @@ const serverUrl = process.env.TEST_DATABASE_URL;
 /** PGlite runs one transaction at a time, so only PostgreSQL can show a missing lock. */
 export const onPostgres = Boolean(serverUrl);
 
-async function administer(statement) {
-  const client = new pg.Client(serverUrl);
+async function administer(statement, url = serverUrl) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement);
   await client.end();
@@ -28,11 +30,24 @@ export async function createPostgresDatabase() {
   return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
 }
 
-export async function openTestDatabase(log) {
+async function snapshotAfter(sql) {
+  const client = await PGlite.create({ extensions: { btree_gist } });
+  await client.exec(sql);
+  const snapshot = await client.dumpDataDir('none');
+  await client.close();
+  return snapshot;
+}
+
+/** A migrated database: an empty one, or the one that `storedSql` makes. */
+export async function openTestDatabase(log, storedSql?) {
   if (!onPostgres) {
-    return openEmbedded({ snapshot: new Blob([await readFile(inject('snapshotPath'))]) });
+    const snapshot = storedSql
+      ? await snapshotAfter(storedSql)
+      : new Blob([await readFile(inject('snapshotPath'))]);
+    return openEmbedded({ snapshot });
   }
   const { url, drop } = await createPostgresDatabase();
+  if (storedSql) await administer(storedSql, url);
   const database = await openPostgres(url, log);
   return { ...database, url, close: () => database.close().then(drop) };
 }

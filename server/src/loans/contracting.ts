@@ -2,7 +2,7 @@ import type { VinReport } from '@car-marketplace/contract/history/records';
 import { LEGAL_RISK_TYPES } from '@car-marketplace/contract/history/verdicts';
 import { MAX_CONTRACTS, needsDebtWarning } from '@car-marketplace/contract/loans/limits';
 import type { LegalChecks } from '@car-marketplace/contract/loans/records';
-import { moscowDate, moscowYear, scheduleOf } from '@car-marketplace/contract/loans/schedule';
+import { moscowYear } from '@car-marketplace/contract/loans/schedule';
 
 import { readDealership } from '../dealerships/directory';
 import { historyFingerprint } from '../history/changes';
@@ -10,10 +10,10 @@ import { historyPdfBlocks } from '../history/pdf/blocks';
 import { lockReport } from '../history/reading';
 import { renderPdf } from '../platform/pdf/render';
 import type { Platform } from '../platform/platform';
-import { found, Refusal } from '../platform/refusal';
+import { Refusal } from '../platform/refusal';
 import { deliverCode, issueCode } from './codes';
 import { commitmentsOf, requireCurrentOffers } from './commitments';
-import type { Deal } from './contract/deal';
+import { type Deal, dealOf } from './contract/deal';
 import { contractDocument } from './contract/document';
 import { individualTerms } from './contract/terms';
 import { storeContract } from './documents';
@@ -23,7 +23,7 @@ import { sha256Of } from './evidenceFile';
 import { offerOf } from './selection';
 import { type Buyer, ownedBy, type Step, takeStep } from './steps';
 import type { Loan, StoredContract } from './tables';
-import { amend, lapseFrom, record, requireMove } from './transitions';
+import { amend, record, requireMove } from './transitions';
 
 function legalChecksOf({ checks }: VinReport): LegalChecks {
   const legal = LEGAL_RISK_TYPES.map(type => checks[type]);
@@ -55,22 +55,15 @@ async function draftDeal(step: Step, buyer: Buyer, offerId: string) {
   }
 
   const numbered = await amend(tx, loan, { contractsMade: loan.contractsMade + 1 });
-  const date = moscowDate(now);
-  const schedule = scheduleOf(offer, date);
-  const deal: Deal = {
+  const deal = dealOf({
     number: contractNumber(numbered, now),
     madeAt: now,
-    date,
-    acceptBy: moscowDate(lapseFrom(now)),
     borrower: person,
     phone: buyer.phone,
     offer,
-    schedule,
-    firstPayment: found(schedule[0], 'payment'),
-    lastPayment: found(schedule.at(-1), 'payment'),
     car: financedCarOf(car, platform.config),
     dealership: await readDealership(tx, car.dealershipId),
-  };
+  });
   return { deal, report };
 }
 

@@ -3,12 +3,12 @@ import { join } from 'node:path';
 
 export const hasGostEngine = spawnSync('openssl', ['engine', 'gost']).status === 0;
 
-export function openssl(command, ...args) {
+export function openssl(command: string, ...args: string[]) {
   return execFileSync('openssl', [command, '-engine', 'gost', ...args], { stdio: 'pipe' });
 }
 
 /** A GOST key and its self-signed certificate, and the command that signs with them. */
-export function createGostCredentials(folder, name) {
+export function createGostCredentials(folder: string, name: string) {
   const key = join(folder, `${name}.key`);
   const certificate = join(folder, `${name}.pem`);
   openssl('genpkey', '-algorithm', 'gost2012_256', '-pkeyopt', 'paramset:A', '-out', key);

@@ -8,7 +8,7 @@ import { startSmsCentre } from '../support/smsCentre';
 import { startPortal } from './portal';
 
 /** What `serve` needs around it, all on loopback: keys, an SMS centre and a portal. */
-export async function prepareInstallation(databaseUrl, program = FROM_SOURCE) {
+export async function prepareInstallation(databaseUrl: string, program = FROM_SOURCE) {
   const folder = await mkdtemp(join(tmpdir(), 'car-marketplace-'));
   const centre = await startSmsCentre();
   const portal = await startPortal(folder);
@@ -26,7 +26,7 @@ export async function prepareInstallation(databaseUrl, program = FROM_SOURCE) {
   const cli = commandLine(program, settings);
   await cli.run(['keys', 'create', settings.KEYS_FILE]);
 
-  const takeCode = phone => /\b\d{6}\b/.exec(centre.takeText(phone))[0];
+  const takeCode = (phone: string) => /\b\d{6}\b/.exec(centre.takeText(phone))?.[0] ?? '';
   return {
     folder,
     settings,
@@ -34,7 +34,7 @@ export async function prepareInstallation(databaseUrl, program = FROM_SOURCE) {
     centre,
     portal,
     takeCode,
-    async signIn(nodeUrl, phone = newPhone()) {
+    async signIn(nodeUrl: string, phone = newPhone()) {
       const guest = createClient(nodeUrl);
       await ok(guest.post('/auth/sms/request', { phone }));
       const session = await ok(guest.post('/auth/sms/verify', { phone, code: takeCode(phone) }));

@@ -14,7 +14,7 @@ import { gostHash, gostVerifier } from '../../src/identity/gost';
 import { createGostCredentials } from '../identity/gostEngine';
 import { closingMessage, withChoice } from '../identity/portal';
 
-function createRsaCertificate(folder) {
+function createRsaCertificate(folder: string) {
   const [keyPath, path] = [join(folder, 'portal.key'), join(folder, 'portal.pem')];
   const subject = ['-subj', '/CN=portal', '-addext', 'subjectAltName=IP:127.0.0.1'];
   const files = ['-keyout', keyPath, '-out', path];
@@ -25,7 +25,7 @@ function createRsaCertificate(folder) {
 }
 
 /** The stand-in as a separate HTTPS server, and the production settings that reach it. */
-export async function startPortal(folder) {
+export async function startPortal(folder: string) {
   const { path, key, cert } = createRsaCertificate(folder);
   const ours = createGostCredentials(folder, 'client');
   const ourCertificate = new X509Certificate(readFileSync(ours.certificate));
@@ -61,7 +61,7 @@ export async function startPortal(folder) {
       ESIA_TOKEN_CERTIFICATES: path,
     },
     /** Approves at the portal, then takes the redirect to a node, as the proxy would. */
-    async approve(url, nodeUrl) {
+    async approve(url: string, nodeUrl: string) {
       const [response] = await once(get(withChoice(url), { ca: cert }), 'response');
       const { pathname, search } = new URL(response.resume().headers.location);
       return closingMessage(nodeUrl + pathname + search);

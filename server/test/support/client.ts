@@ -1,9 +1,15 @@
+type Headers = Record<string, string>;
+type Reply = ReturnType<ReturnType<typeof createClient>['request']>;
+
 /**
  * An HTTP client of the server at `url`. A reply is `{status, headers, body}`; `body` is a Buffer
  * unless it is JSON. Like the app, it refreshes once on a 401, so it survives moves of the clock.
  */
-export function createClient(url, session = {}) {
-  async function send(method, path, body, headers) {
+export function createClient(
+  url: string,
+  session: { accessToken?: string; refreshToken?: string } = {},
+) {
+  async function send(method: string, path: string, body: unknown, headers?: Headers) {
     const isFile = Buffer.isBuffer(body) || typeof body === 'string';
     const response = await fetch(new URL(path, url), {
       method,
@@ -23,7 +29,7 @@ export function createClient(url, session = {}) {
     };
   }
 
-  async function request(method, path, body?, headers?) {
+  async function request(method: string, path: string, body?: unknown, headers?: Headers) {
     const reply = await send(method, path, body, headers);
     if (reply.status !== 401 || !client.refreshToken) return reply;
     const refreshed = await send('POST', '/auth/refresh', { refreshToken: client.refreshToken });
@@ -35,24 +41,25 @@ export function createClient(url, session = {}) {
   const client = {
     ...session,
     request,
-    get: (path, headers?) => request('GET', path, undefined, headers),
-    post: (path, body?, headers?) => request('POST', path, body, headers),
-    put: (path, body?, headers?) => request('PUT', path, body, headers),
-    patch: (path, body?, headers?) => request('PATCH', path, body, headers),
-    delete: (path, headers?) => request('DELETE', path, undefined, headers),
+    get: (path: string, headers?: Headers) => request('GET', path, undefined, headers),
+    post: (path: string, body?: unknown, headers?: Headers) => request('POST', path, body, headers),
+    put: (path: string, body?: unknown, headers?: Headers) => request('PUT', path, body, headers),
+    patch: (path: string, body?: unknown, headers?: Headers) =>
+      request('PATCH', path, body, headers),
+    delete: (path: string, headers?: Headers) => request('DELETE', path, undefined, headers),
   };
   return client;
 }
 
 /** The body of a reply that must have succeeded. */
-export async function ok(pendingReply) {
+export async function ok(pendingReply: Reply) {
   const { status, body } = await pendingReply;
   if (status !== 200) throw new Error(`Expected 200, got ${status}: ${JSON.stringify(body)}`);
   return body;
 }
 
 /** A reply as `409 car_held`, or `200`, to compare in one assertion. */
-export async function outcome(pendingReply) {
+export async function outcome(pendingReply: Reply) {
   const { status, body } = await pendingReply;
   return body.error ? `${status} ${body.error.code}` : String(status);
 }
@@ -64,7 +71,7 @@ export function newPhone() {
 }
 
 /** A client signed in to a demo server, with its `user`, `accessToken` and `refreshToken`. */
-export async function signInTo(url, phone = newPhone()) {
+export async function signInTo(url: string, phone = newPhone()) {
   const guest = createClient(url);
   await ok(guest.post('/auth/sms/request', { phone }));
   return createClient(url, await ok(guest.post('/auth/sms/verify', { phone, code: '123456' })));

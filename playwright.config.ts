@@ -10,6 +10,7 @@ const chromium =
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './app/test/support/globalSetup.js',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: !!process.env.CI,

@@ -26,6 +26,7 @@ module.exports = {
     untransformed.replace('(?!(', '(?!(@notifee|@shopify/flash-list|nanoid|'),
     ...neverTransformed,
   ],
+  globalSetup: '<rootDir>/test/support/globalSetup.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   // Each file runs a server of its own beside it.

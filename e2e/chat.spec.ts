@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, test } from './support/fixtures';
 
-test.use({ serverOptions: { cars: 20, onDisk: true } });
+test.use({ serverOptions: { cars: 20 } });
 
 const AFTER_RESTART = { timeout: 60_000 };
 
@@ -75,10 +75,10 @@ test('a server restart in mid-conversation loses and doubles nothing', async ({
   await expect(lines(client)).toHaveText(['Line 2', 'Line 1']);
 
   await field(client).fill('Line 4');
-  const restarting = server.restart();
-  await button(client, 'Send').click();
-  await expect(button(client, 'Retry')).toBeVisible();
-  await restarting;
+  await server.restart(async () => {
+    await button(client, 'Send').click();
+    await expect(button(client, 'Retry')).toBeVisible();
+  });
 
   // Before either phone has had time to reconnect.
   await staff.post('/chat/messages', { threadId, clientId: 'missed', text: 'Line 3' });

@@ -36,7 +36,7 @@ if (process.argv.includes('--build')) {
   refresh(
     'Building the app',
     'dist/web/index.html',
-    [...shared, 'app/src', 'app/web', 'app/vite.config.ts'],
+    [...shared, 'app/src', 'app/web', 'app/vite.config.mts'],
     'npm run -s build -w app',
   );
 }

@@ -1,14 +1,16 @@
 // Checks as much of the phone builds as can be checked without Xcode or the Android SDK.
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import { mkdtemp, readdir, readFile, rm, stat } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-import { tmpdir } from 'node:os';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
-type Platform = 'android' | 'ios';
+import {
+  APP,
+  bytecodeSize,
+  folderOf,
+  inScratchFolder,
+  type Platform,
+  runScript,
+} from './phoneTools';
 
 interface Library {
   name: string;
@@ -22,36 +24,6 @@ interface CodegenConfig {
   libraries?: { name: string }[];
   includesGeneratedCode?: boolean;
 }
-
-const APP = path.join(import.meta.dirname, '../app');
-const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
-
-const fromApp = createRequire(path.join(APP, 'package.json'));
-
-/** Not `require.resolve`, because some packages do not export their package.json. */
-function folderOf(name: string): string {
-  const candidates = (fromApp.resolve.paths(name) ?? []).map(modules => path.join(modules, name));
-  const folder = candidates.find(candidate => existsSync(candidate));
-  assert(folder, `${name} is not installed`);
-  return folder;
-}
-
-async function run(command: string, ...args: string[]): Promise<string> {
-  const env = { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
-  const { stdout } = await promisify(execFile)(command, args, {
-    cwd: APP,
-    env,
-    maxBuffer: 2 ** 28,
-  });
-  return stdout;
-}
-
-const runScript = (name: string, script: string, ...args: string[]) =>
-  run(process.execPath, path.join(folderOf(name), script), ...args);
 
 const readManifest = async (folder: string) =>
   JSON.parse(await readFile(path.join(folder, 'package.json'), 'utf8'));
@@ -109,36 +81,17 @@ async function checkCodegen(
   return `codegen writes all ${specs.length} specs`;
 }
 
-async function checkBundle(platform: Platform, scratch: string): Promise<string> {
-  const bundle = path.join(scratch, `${platform}.js`);
-  const bytecode = path.join(scratch, `${platform}.hbc`);
-  await runScript(
-    'expo',
-    'bin/cli',
-    'export:embed',
-    ...['--platform', platform, '--dev', 'false', '--minify', 'false'],
-    ...['--entry-file', path.join(APP, 'index.js'), '--bundle-output', bundle],
-    ...['--assets-dest', path.join(scratch, `assets-${platform}`)],
-  );
-
-  const compiler = HERMESC[process.platform];
-  assert(compiler, `Hermes has no compiler for ${process.platform}`);
-  await run(
-    path.join(folderOf('hermes-compiler'), 'hermesc', compiler),
-    ...['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecode, bundle],
-  );
-  const { size } = await stat(bytecode);
-  return `the bundle compiles to ${(size / 1e6).toFixed(1)} MB of Hermes bytecode`;
+async function checkPlatform(platform: Platform, scratch: string): Promise<void> {
+  const libraries = await nativeLibraries(platform);
+  console.log(`${platform}: ${await checkAutolinking(platform, libraries)}`);
+  console.log(`${platform}: ${await checkCodegen(platform, libraries, scratch)}`);
+  const megabytes = (await bytecodeSize(platform)) / 1e6;
+  console.log(`${platform}: the bundle compiles to ${megabytes.toFixed(1)} MB of Hermes bytecode`);
 }
 
-const scratch = await mkdtemp(path.join(tmpdir(), 'car-marketplace-native-'));
-try {
-  for (const platform of ['android', 'ios'] as const) {
-    const libraries = await nativeLibraries(platform);
-    console.log(`${platform}: ${await checkAutolinking(platform, libraries)}`);
-    console.log(`${platform}: ${await checkCodegen(platform, libraries, scratch)}`);
-    console.log(`${platform}: ${await checkBundle(platform, scratch)}`);
-  }
-} finally {
-  await rm(scratch, { recursive: true, force: true });
-}
+// Hermes compiles on one core, so the two phones are checked side by side.
+await Promise.all(
+  (['android', 'ios'] as const).map(platform =>
+    inScratchFolder(scratch => checkPlatform(platform, scratch)),
+  ),
+);

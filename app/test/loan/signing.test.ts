@@ -62,7 +62,7 @@ describe('before the signature', () => {
     await fill(CODE_FIELD, DEMO_CODE);
 
     expect(await screen.findByText('The car’s history has changed')).toBeOnTheScreen();
-    expect(screen.getByText(/2 Mar 2025/)).toBeOnTheScreen();
+    expect(await screen.findByText(/2 Mar 2025/)).toBeOnTheScreen();
     expect(await onServer()).toMatchObject({ status: 'offer_selected', smsAttempts: 0 });
 
     await press('Get the updated contract');

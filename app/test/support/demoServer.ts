@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -12,14 +12,17 @@ export const DEMO_CODE = '123456';
 
 const ROOT = path.resolve(__dirname, '../../..');
 
+/** Made by `globalSetup`, as is the server's build. */
+const BLANK_DATA_DIR = path.join(ROOT, 'app/.cache/blank-data');
+
 const http = axios.create({ adapter: 'http', proxy: false, validateStatus: null });
 
 function launch(flags: string[], env: Record<string, string>) {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'server/src/cli.ts', 'demo', ...flags],
-    { cwd: ROOT, env: { PATH: process.env.PATH, ...env } },
-  );
+  // Optimising the database's WebAssembly takes longer than a test's server lives.
+  const child = spawn(process.execPath, ['--liftoff-only', 'dist/cli.js', 'demo', ...flags], {
+    cwd: ROOT,
+    env: { PATH: process.env.PATH, ...env },
+  });
   const exited = once(child, 'exit');
   let output = '';
   const address = new Promise<string>((resolve, reject) => {
@@ -54,10 +57,11 @@ function callsThrough(send) {
   };
 }
 
-/** The real server in a process of its own. Only one that is `onDisk` can be restarted. */
-export async function startDemoServer({ cars = 60, onDisk = false } = {}) {
+/** The real server in a process of its own. */
+export async function startDemoServer({ cars = 60 } = {}) {
   const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'car-marketplace-'));
-  const flags = ['--cars', String(cars), ...(onDisk ? [] : ['--in-memory'])];
+  await cp(BLANK_DATA_DIR, DATA_DIR, { recursive: true });
+  const flags = ['--cars', String(cars)];
   let running = launch(flags, { DATA_DIR, PORT: '0' });
   const baseURL = await running.address;
   const guest = callsThrough(request => http.request({ ...request, baseURL }));
@@ -100,8 +104,9 @@ export async function startDemoServer({ cars = 60, onDisk = false } = {}) {
       return newUser(phone);
     },
     advanceClock: (advanceSeconds: number) => guest.post('/demo/clock', { advanceSeconds }),
-    async restart() {
+    async restart(whileDown?: () => Promise<void>) {
       await running.kill();
+      await whileDown?.();
       running = launch(flags, { DATA_DIR, PORT: new URL(baseURL).port });
       await running.address;
     },

@@ -1,8 +1,7 @@
 import { reportFieldProblems } from '@car-marketplace/contract/validation';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { StatusBar } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StatusBar, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashGuard } from './components/shell/CrashGuard';
@@ -29,7 +28,7 @@ export function App() {
   }, [queryClient]);
 
   return (
-    <GestureHandlerRootView style={styles.app}>
+    <View style={styles.app}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
@@ -41,7 +40,7 @@ export function App() {
           </SafeAreaProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,9 +1,10 @@
 import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 import { createPreference } from '../utils/preference';
+import { createStore } from '../utils/store';
 import * as en from './en';
 import * as ru from './ru';
 import type { Russian } from './translation';
@@ -27,10 +28,14 @@ function chosenLanguage(): Language {
   return new Intl.NumberFormat().resolvedOptions().locale.startsWith('ru') ? 'ru' : 'en';
 }
 
-export const i18n = createInstance().use(initReactI18next);
+const language = createStore(chosenLanguage());
+
+languagePreference.subscribe(() => language.set(chosenLanguage()));
+
+export const i18n = createInstance();
 
 void i18n.init({
-  lng: chosenLanguage(),
+  lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: { ...texts.en } }, ru: { translation: { ...texts.ru } } },
   initAsync: false,
@@ -38,12 +43,13 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-languagePreference.subscribe(() => void i18n.changeLanguage(chosenLanguage()));
-
-export function useT() {
-  return useTranslation(undefined, { i18n }).t;
-}
+// Shared, because a screen asks for its words in hundreds of components.
+const translators = { en: i18n.getFixedT('en'), ru: i18n.getFixedT('ru') };
 
 export function useLanguage(): Language {
-  return useTranslation(undefined, { i18n }).i18n.language === 'ru' ? 'ru' : 'en';
+  return useSyncExternalStore(language.subscribe, language.get);
+}
+
+export function useT() {
+  return translators[useLanguage()];
 }

@@ -1,12 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
-import { type FunctionComponent, type ReactNode, useEffect, useState } from 'react';
+import type { FunctionComponent, ReactNode } from 'react';
 
-import { SignInForm } from '../components/auth/SignInForm';
 import { CrashGuard } from '../components/shell/CrashGuard';
 import { EmptyState, Screen } from '../components/ui';
 import { useUser } from '../context/session';
 import { useT } from '../i18n';
+import { loadedOnSight } from '../utils/loadedOnSight';
+
+const SignInForm = loadedOnSight(
+  async () => (await import('../components/auth/SignInForm')).SignInForm,
+);
 
 export interface Entry<Props = never> {
   /** The link to it, with parameters written `:name`. Any others go into the query string. */
@@ -43,35 +47,11 @@ function Gate({ entry: { access, title }, isTab, children }: GateProps) {
   );
 }
 
-/** Not `React.lazy`: Suspense holds a screen back for 300 ms, though its code is already here. */
-function loadedOnSight({ load }: Entry) {
-  let loaded: FunctionComponent<object> | undefined;
-  async function loadOnce() {
-    // The registry's type has already matched each screen to the props of its route.
-    loaded ??= (await load()) as FunctionComponent<object>;
-    return loaded;
-  }
-
-  return function Loader(props: object) {
-    const [Content, setContent] = useState(() => loaded);
-    useEffect(() => {
-      loadOnce().then(
-        component => setContent(() => component),
-        // React passes what an updater throws to the error boundary.
-        (error: unknown) =>
-          setContent(() => {
-            throw error;
-          }),
-      );
-    }, []);
-    return Content && <Content {...props} />;
-  };
-}
-
 /** Each entry with a component that loads its code at first sight and guards the way in. */
 export function mountable(entries: Record<string, Entry>, { isTab }: { isTab: boolean }) {
   return Object.entries(entries).map(([name, entry]) => {
-    const Content = loadedOnSight(entry);
+    // The registry's type has already matched each screen to the props of its route.
+    const Content = loadedOnSight(entry.load as Entry<object>['load']);
     function Guarded(props: object) {
       return (
         <CrashGuard>

@@ -143,6 +143,8 @@ const RANGES = [
   { min: 'yearMin', max: 'yearMax', look: { grouped: false, maxLength: 4 } },
 ] as const;
 
+const isUpsideDown = (min = 0, max = Infinity) => max < min;
+
 function NumberFilters({ filters, onChange }: FiltersProps) {
   const t = useT();
   const settled = useSettled(filters);
@@ -163,7 +165,7 @@ function NumberFilters({ filters, onChange }: FiltersProps) {
               {...bind(max)}
               {...look}
               hint={
-                (settled[max] ?? Infinity) < (settled[min] ?? 0)
+                isUpsideDown(settled[min], settled[max])
                   ? t('catalog.filters.upsideDown')
                   : undefined
               }

@@ -24,16 +24,19 @@ export function HandoverCard({ handover, onComplete, onCancel }: HandoverCardPro
   const openEvidence = useOpenSignedEvidence();
   const { car, offer, buyerName, buyerPhone, signedAt, downPaymentRub } = handover;
   const dealership = useDealership(handover.dealershipId).data;
-  const facts = {
-    [t('lending.handovers.signed')]: format.dateTime(signedAt),
-    [t('lending.handovers.dealership')]: dealership?.name,
-    [t('lending.handovers.contract')]: handover.contractNumber,
-    VIN: car.vin,
-    [t('lending.handovers.bank')]: offer.bank,
-    [t('loan.figures.amount')]: format.rub(offer.amountRub),
-    [t('loan.terms.downPayment')]: format.rub(downPaymentRub),
-    [t('loan.figures.insurance')]: offer.requiredCostRub > 0 && format.rub(offer.requiredCostRub),
-  };
+  const facts = [
+    { label: t('lending.handovers.signed'), value: format.dateTime(signedAt) },
+    { label: t('lending.handovers.dealership'), value: dealership?.name },
+    { label: t('lending.handovers.contract'), value: handover.contractNumber },
+    { label: 'VIN', value: car.vin },
+    { label: t('lending.handovers.bank'), value: offer.bank },
+    { label: t('loan.figures.amount'), value: format.rub(offer.amountRub) },
+    { label: t('loan.terms.downPayment'), value: format.rub(downPaymentRub) },
+    {
+      label: t('loan.figures.insurance'),
+      value: offer.requiredCostRub > 0 && format.rub(offer.requiredCostRub),
+    },
+  ];
 
   return (
     <Card testID={`handover-${handover.id}`} style={styles.card}>
@@ -42,8 +45,8 @@ export function HandoverCard({ handover, onComplete, onCancel }: HandoverCardPro
       </Text>
       <FinancedCarRow car={car} />
       <Stack gap="sm">
-        {Object.entries(facts).map(
-          ([label, value]) => !!value && <LabelValue key={label} label={label} value={value} />,
+        {facts.map(
+          ({ label, value }) => !!value && <LabelValue key={label} label={label} value={value} />,
         )}
       </Stack>
       <Button

@@ -42,7 +42,8 @@ export function TowPinField({ value, onChange }: TowPinFieldProps) {
   }
 
   const centre = here ?? city.data;
-  const isRough = value?.lat === here?.lat && accuracyM > ROUGH_FROM_M;
+  const isHere = value?.lat === here?.lat;
+  const isRough = isHere && accuracyM > ROUGH_FROM_M;
   const pins: Pin[] = value
     ? [{ ...value, id: 'car', kind: 'chosen', title: t('road.tow.pin') }]
     : [];

@@ -12,14 +12,19 @@ interface WriteErrorProps {
 }
 
 /** Why a write failed, with a retry where one can help. */
-export function WriteError({ write, onRetry = write.retry }: WriteErrorProps) {
+export function WriteError({ write, onRetry }: WriteErrorProps) {
   const t = useT();
   const errorText = useErrorText();
   if (!write.error) return null;
   return (
     <Notice tone="error" text={errorText(write.error)}>
       {isUnanswered(write.error) && (
-        <Button label={t('common.retry')} icon="refresh" onPress={onRetry} style={styles.retry} />
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          onPress={onRetry ?? write.retry}
+          style={styles.retry}
+        />
       )}
     </Notice>
   );

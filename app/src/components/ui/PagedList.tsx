@@ -12,6 +12,7 @@ import { Stack } from './Stack';
 import { Loaded } from './states';
 
 const SCREENS_AHEAD = 6;
+const CARDS = <CardsSkeleton />;
 const NOT_SHIFTED = { disabled: true };
 
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
@@ -31,7 +32,7 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem'> 
 
 /** A recycling list that loads the next page as its end nears. Items bring their own spacing. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { query, items, header, empty, skeleton = <CardsSkeleton />, ...list } = props;
+  const { query, items, header, empty, skeleton = CARDS, ...list } = props;
   const t = useT();
   const idle = query.fetchStatus === 'idle';
   const pageFailed = query.isFetchNextPageError && idle;

@@ -62,10 +62,11 @@ interface LoadedProps<Data> {
 }
 
 /** Exactly one of a query's data, its error with a retry, and a skeleton. Old data beats an error. */
-export function Loaded<Data>({ query, skeleton = <CardsSkeleton />, children }: LoadedProps<Data>) {
+export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>) {
   if (query.data !== undefined) return children(query.data);
   const error = query.fetchStatus === 'paused' ? { code: 'offline' } : query.error;
-  if (!error || query.fetchStatus === 'fetching') return <Loading>{skeleton}</Loading>;
+  if (!error || query.fetchStatus === 'fetching')
+    return <Loading>{skeleton ?? <CardsSkeleton />}</Loading>;
   return <ErrorState error={error} onRetry={query.refetch} />;
 }
 

@@ -1,6 +1,6 @@
 import type { Car } from '@car-marketplace/contract/catalog/records';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CarActionBar } from '../../components/catalog/CarActionBar';
@@ -36,7 +36,7 @@ export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'
   const toCatalog = () => navigation.popTo('Tabs', { screen: 'Catalog' });
 
   return (
-    <View style={[styles.page, { paddingTop: top }]}>
+    <GestureHandlerRootView style={[styles.page, { paddingTop: top }]}>
       <CarTopBar
         title={scrolled && car.data ? carTitle(car.data) : undefined}
         onBack={() => (navigation.canGoBack() ? navigation.goBack() : toCatalog())}
@@ -66,7 +66,7 @@ export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'
           </Loaded>
         )}
       </Screen>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

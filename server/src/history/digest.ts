@@ -1,16 +1,12 @@
-import {
-  HISTORY_CONCERNS,
-  type HistoryConcern,
-  LEGAL_FRESH_DAYS,
-} from '@car-marketplace/contract/history/values';
+import { HISTORY_CONCERNS, type HistoryConcern } from '@car-marketplace/contract/history/values';
 import {
   type HistoryVerdict,
   LEGAL_RISK_TYPES,
   type LegalRiskType,
 } from '@car-marketplace/contract/history/verdicts';
-import { millisecondsInDay } from 'date-fns/constants';
 
 import type { HistoryFacts } from './facts';
+import { freshUntil } from './legalSection';
 import { fallsBelow, findFalls } from './mileage';
 
 /** As little of a VIN's history as its verdict needs. Neither a listing nor the time changes it. */
@@ -33,11 +29,6 @@ export const UNCHECKED: HistoryDigest = {
   legalFreshUntil: null,
 };
 
-/** The last moment at which a legal answer is fresh. */
-export function freshUntil(checkedAt: number): number {
-  return checkedAt + LEGAL_FRESH_DAYS * millisecondsInDay;
-}
-
 export function digestOf(facts: HistoryFacts): HistoryDigest {
   const raised: Record<HistoryConcern, boolean> = {
     accident: facts.accidents.length > 0,
@@ -45,9 +36,7 @@ export function digestOf(facts: HistoryFacts): HistoryDigest {
     taxi: facts.usage.some(({ kind }) => kind === 'taxi'),
     carsharing: facts.usage.some(({ kind }) => kind === 'carsharing'),
   };
-  const answeredAt = LEGAL_RISK_TYPES.flatMap(
-    type => facts.sections[type].answers[0]?.checkedAt ?? [],
-  );
+  const lapses = LEGAL_RISK_TYPES.flatMap(type => freshUntil(facts.sections[type].check) ?? []);
   const mileages = facts.readings.map(({ mileageKm }) => mileageKm);
   return {
     activeRisks: LEGAL_RISK_TYPES.filter(type =>
@@ -57,9 +46,7 @@ export function digestOf(facts: HistoryFacts): HistoryDigest {
     concerns: HISTORY_CONCERNS.filter(concern => raised[concern]),
     highestMileageKm: mileages.length > 0 ? mileages.reduce((a, b) => Math.max(a, b)) : null,
     legalFreshUntil:
-      answeredAt.length === LEGAL_RISK_TYPES.length
-        ? new Date(freshUntil(Math.min(...answeredAt)))
-        : null,
+      lapses.length === LEGAL_RISK_TYPES.length ? new Date(Math.min(...lapses)) : null,
   };
 }
 

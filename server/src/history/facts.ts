@@ -2,13 +2,8 @@ import type { HistoryCheck } from '@car-marketplace/contract/history/checks';
 import { LEGAL_RISK_TYPES } from '@car-marketplace/contract/history/verdicts';
 
 import { compareDates } from './canonical';
-import {
-  mergeAccidents,
-  mergeLegalRisks,
-  mergeOwners,
-  mergeServiceRecords,
-  mergeUsage,
-} from './findings';
+import { mergeAccidents, mergeOwners, mergeServiceRecords, mergeUsage } from './findings';
+import { readLegalSection } from './legalSection';
 import { collectReadings } from './mileage';
 import { latestInstant, readSection } from './sections';
 
@@ -16,9 +11,9 @@ import { latestInstant, readSection } from './sections';
 export function establishFacts(checks: readonly HistoryCheck[]) {
   const sections = {
     accidents: readSection(checks, 'accidents'),
-    pledge: readSection(checks, 'pledge'),
-    restriction: readSection(checks, 'restriction'),
-    wanted: readSection(checks, 'wanted'),
+    pledge: readLegalSection(checks, 'pledge'),
+    restriction: readLegalSection(checks, 'restriction'),
+    wanted: readLegalSection(checks, 'wanted'),
     service: readSection(checks, 'service'),
     mileage: readSection(checks, 'mileage'),
     owners: readSection(checks, 'owners'),
@@ -27,9 +22,9 @@ export function establishFacts(checks: readonly HistoryCheck[]) {
   return {
     sections,
     accidents: mergeAccidents(sections.accidents.answers),
-    legalRisks: LEGAL_RISK_TYPES.flatMap(type =>
-      mergeLegalRisks(type, sections[type].answers),
-    ).sort((a, b) => compareDates(a.date, b.date)),
+    legalRisks: LEGAL_RISK_TYPES.flatMap(type => sections[type].risks).sort((a, b) =>
+      compareDates(a.date, b.date),
+    ),
     serviceRecords: mergeServiceRecords(sections.service.answers),
     readings: collectReadings([...sections.mileage.answers, ...sections.service.answers]),
     owners: mergeOwners(sections.owners.answers),

@@ -43,10 +43,12 @@ export function matchEvents<F>(answers: Answer<F>[], rule: MatchRule<F>): Sighti
       else unnumbered.push({ finding, answer });
     }
   }
-  for (const sighting of unnumbered) {
+  // The oldest first, so that a later record finds the very one that it repeats or lifts.
+  for (const sighting of unnumbered.sort((a, b) => a.answer.checkedAt - b.answer.checkedAt)) {
     const fits = (event: Sightings<F>) =>
       event.every(other => other.answer !== sighting.answer && !rule.differ?.(other, sighting));
-    place(sighting, [...(byKey.get(rule.key(sighting.finding)) ?? [])].find(fits));
+    const fitting = [...(byKey.get(rule.key(sighting.finding)) ?? [])].filter(fits);
+    place(sighting, fitting.find(([first]) => !rule.number?.(first.finding)) ?? fitting[0]);
   }
   return events.map(event => event.sort((a, b) => b.answer.checkedAt - a.answer.checkedAt));
 }

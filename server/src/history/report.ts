@@ -3,10 +3,11 @@ import type { SectionCheck, VinReport } from '@car-marketplace/contract/history/
 import { LEGAL_RISK_TYPES } from '@car-marketplace/contract/history/verdicts';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { concernsOf, digestOf, freshUntil, verdictOf } from './digest';
+import { concernsOf, digestOf, verdictOf } from './digest';
 import { establishFacts } from './facts';
+import { freshUntil } from './legalSection';
 import { judgeMileage } from './mileage';
-import type { Section } from './sections';
+import type { SectionStatus } from './sections';
 import { buildTimeline } from './timeline';
 
 /** All that history knows of a car. The mileage is null for a VIN whose car has not arrived. */
@@ -15,12 +16,12 @@ export interface Listing {
   mileageKm: number | null;
 }
 
-function lasting({ check }: Section<unknown>): SectionCheck {
+function lasting({ check }: { check: SectionStatus }): SectionCheck {
   return { ...check, stale: false };
 }
 
-function perishable({ check, answers: [latest] }: Section<unknown>, now: Date): SectionCheck {
-  return { ...check, stale: latest !== undefined && now.getTime() > freshUntil(latest.checkedAt) };
+function perishable({ check }: { check: SectionStatus }, now: Date): SectionCheck {
+  return { ...check, stale: now.getTime() > (freshUntil(check) ?? Infinity) };
 }
 
 /** Neither the order of the checks nor their repetition changes the report. */
@@ -68,7 +69,7 @@ function isFreshAnswer({ state, stale }: SectionCheck): boolean {
 export function reportHoldsUntil({ asOf, checks }: VinReport): number {
   const lapses = LEGAL_RISK_TYPES.map(type => checks[type])
     .filter(isFreshAnswer)
-    .flatMap(({ checkedAt }) => (checkedAt ? freshUntil(Date.parse(checkedAt)) : []));
+    .flatMap(check => freshUntil(check) ?? []);
   return Math.min(Date.parse(asOf) + millisecondsInDay - 1, ...lapses);
 }
 

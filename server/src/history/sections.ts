@@ -11,10 +11,13 @@ export interface Answer<F> {
   findings: F[];
 }
 
-export interface Section<F> {
+/** How a section was checked, before the time comes into it. */
+export type SectionStatus = Omit<SectionCheck, 'stale'>;
+
+interface Section<F> {
   /** The answers that stand, the latest first, in an order that their arrival does not affect. */
   answers: Answer<F>[];
-  check: Omit<SectionCheck, 'stale'>;
+  check: SectionStatus;
 }
 
 function inCanonicalOrder<T>(values: readonly T[]): T[] {

@@ -113,7 +113,11 @@ it('is clean only with answers for accidents, fresh ones for every legal section
       const report = reportOf(list);
       if (report.verdict !== 'clean') return;
       cleanReports++;
-      const answering = section => list.filter(check => Array.isArray(check[section]));
+      const isWhole = (source, answer) => source !== 'staff' || answer.length === 0;
+      const answering = section =>
+        list.filter(
+          check => Array.isArray(check[section]) && isWhole(check.source, check[section]),
+        );
       const isFresh = check => NOW.getTime() - Date.parse(check.checkedAt) <= 30 * DAY;
       expect(answering('accidents')).not.toEqual([]);
       for (const section of LEGAL) expect(answering(section).some(isFresh)).toBe(true);

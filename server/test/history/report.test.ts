@@ -99,6 +99,48 @@ describe('answers from several checks', () => {
     );
   });
 
+  it('stays out of date after staff lift a pledge, until the whole section is checked again', () => {
+    const old = check('registry', 40, { pledge: [pledge] });
+    const checks = [
+      old,
+      check('police', 1, { ...CLEAR, pledge: undefined }),
+      check('staff', 1, { pledge: [{ ...pledge, active: false }] }),
+    ];
+    const report = reportOf(checks);
+    expect(report).toMatchObject({
+      verdict: 'incomplete',
+      legalRisks: [{ active: false }],
+      checks: { pledge: { state: 'found', checkedAt: old.checkedAt, stale: true } },
+    });
+    expect(isLegallyClear(report)).toBe(false);
+    expect(reportOf([...checks, check('staff', 0, { pledge: [] })]).verdict).toBe('clean');
+  });
+
+  it('leaves a section not checked when staff only enter a pledge and lift it', () => {
+    const entered = [
+      check('police', 1, { ...CLEAR, pledge: undefined }),
+      check('staff', 2, { pledge: [pledge] }),
+    ];
+    expect(reportOf(entered).checks.pledge.state).toBe('found');
+    const lifted = check('staff', 1, { pledge: [{ ...pledge, active: false }] });
+    expect(reportOf([...entered, lifted])).toMatchObject({
+      verdict: 'incomplete',
+      checks: { pledge: { state: 'not_checked', checkedAt: null } },
+    });
+  });
+
+  it('lifts the pledge that staff meant, and not a numbered one of the same day', () => {
+    const found = check('registry', 5, {
+      ...CLEAR,
+      pledge: [pledge, { ...pledge, number: '7' }],
+    });
+    const lift = check('staff', 1, { pledge: [{ ...pledge, active: false }] });
+    expect(reportOf([found, lift]).legalRisks).toMatchObject([
+      { active: false, number: null },
+      { active: true, number: '7' },
+    ]);
+  });
+
   it('lets only staff lift a record that has neither a date nor a number', () => {
     const found = check('registry', 5, { ...CLEAR, pledge: [{ active: true }] });
     const liftedBy = source => check(source, 1, { pledge: [{ active: false }] });

@@ -51,7 +51,7 @@ function result(name: HistorySection, { checks, legalRisks }: VinReport): PdfCel
   const risks = legalRisks.filter(({ type }) => type === name);
   if (risks.some(({ active }) => active))
     return { text: `Действует${age}`, bold: true, colour: INK.bad };
-  return (risks.length > 0 ? 'Действующих нет' : STATES[state]) + age;
+  return (risks.length > 0 && state === 'found' ? 'Действующих нет' : STATES[state]) + age;
 }
 
 function summary(report: VinReport): PdfBlock[] {

@@ -34,6 +34,8 @@ export function mergedRow(
 ): CarRow {
   // A file may be days old, so it has no say over a car that is promised or gone.
   if (known.status !== 'available' || known.holdKind !== null) return known;
+  // The car has come back since that sale.
+  if (car.soldAt && known.soldAt && car.soldAt <= known.soldAt) return known;
 
   const hasMoved = known.dealershipId !== dealership.id;
   const isUnlistedByStaff = !known.listed && known.feed === null;

@@ -1,5 +1,5 @@
 import type { ServerEvent, ServerEventType } from '@car-marketplace/contract/socket';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 
 import type { Caller } from '../platform/http/caller';
 

@@ -3,7 +3,7 @@ import {
   clientEvents,
   type ClientEventType,
 } from '@car-marketplace/contract/socket';
-import type { RawData, WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 import { z } from 'zod';
 
 import type { Identify } from '../platform/http/caller';
@@ -26,10 +26,10 @@ const envelope = z.looseObject({
   clientId: z.string().max(100).optional().catch(undefined),
 });
 
-function parseFrame(data: RawData) {
+function parseFrame(data: Buffer) {
   let json: unknown;
   try {
-    json = JSON.parse((data as Buffer).toString());
+    json = JSON.parse(data.toString());
   } catch {
     throw new Refusal('invalid_input', 'A frame must be JSON');
   }
@@ -41,7 +41,7 @@ export function converse(socket: WebSocket, hub: Hub, identify: Identify, log: L
   let connection: Connection | undefined;
   const authTimer = setTimeout(() => socket.close(CLOSED_UNAUTHENTICATED), AUTH_WAIT_MS);
 
-  async function authenticate(data: RawData): Promise<void> {
+  async function authenticate(data: Buffer): Promise<void> {
     const { accessToken } = validated(clientEvents.auth, parseFrame(data));
     const caller = await identify(accessToken);
     if (!caller) throw new Refusal('unauthenticated', 'Sign in first');
@@ -56,11 +56,14 @@ export function converse(socket: WebSocket, hub: Hub, identify: Identify, log: L
     connection.send('ready', {});
   }
 
-  async function receive(data: RawData): Promise<void> {
+  async function receive(data: Buffer): Promise<void> {
     if (socket.readyState !== socket.OPEN) return;
     let clientId: string | undefined;
     try {
-      if (!connection) return await authenticate(data);
+      if (!connection) {
+        await authenticate(data);
+        return;
+      }
       const frame = parseFrame(data);
       clientId = frame.clientId;
       await hub.dispatch(frame.type, validated(clientEvents[frame.type], frame), connection);
@@ -74,7 +77,7 @@ export function converse(socket: WebSocket, hub: Hub, identify: Identify, log: L
   let queue = Promise.resolve();
   let framesInWindow = 0;
   const windowTimer = setInterval(() => (framesInWindow = 0), WINDOW_MS);
-  socket.on('message', data => {
+  socket.on('message', (data: Buffer) => {
     if (++framesInWindow > MAX_FRAMES_PER_WINDOW) socket.close(CLOSED_FOR_POLICY);
     else queue = queue.then(() => receive(data));
   });

@@ -3,9 +3,8 @@ import {
   MAX_FRAME_BYTES,
   SOCKET_PATH,
 } from '@car-marketplace/contract/socket';
-import websocket from '@fastify/websocket';
+import websocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
-import type { WebSocket } from 'ws';
 
 import { sessionsEnded } from '../auth/events';
 import type { Identify } from '../platform/http/caller';

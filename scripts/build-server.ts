@@ -5,6 +5,9 @@ import { build } from 'esbuild';
 
 import { dependencies } from '../package.json';
 
+// Each is hundreds of small modules, which Node would load one by one at every start.
+const BUNDLED = ['date-fns', 'drizzle-orm'];
+
 const sources = await readdir('server/src', { recursive: true });
 const workers = sources.filter(path => path.endsWith('.worker.ts'));
 
@@ -24,7 +27,7 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  external: Object.keys(dependencies),
+  external: Object.keys(dependencies).filter(name => !BUNDLED.includes(name)),
   logLevel: 'warning',
 });
 await cp('server/migrations', 'dist/migrations', {

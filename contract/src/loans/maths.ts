@@ -41,16 +41,31 @@ export function leastShareOf(amount: number, pct: number): number {
   return Math.ceil((amount * unitsOf(pct)) / UNITS_IN_WHOLE);
 }
 
-/** P·r / (1 − (1 + r)^−n) as an exact fraction, prepared once to price many amounts. Half up. */
-export function annuity(ratePct: number, termMonths: number): (amount: number) => number {
-  const rate = BigInt(unitsOf(ratePct));
-  if (rate === 0n) return amount => scale(amount, 1, termMonths);
+function exactAnnuity(amount: bigint, rate: bigint, termMonths: bigint): number {
   const one = BigInt(MONTHLY_RATE_DIVISOR);
-  const grown = (one + rate) ** BigInt(termMonths);
-  const half = one * (grown - one ** BigInt(termMonths));
-  const numerator = 2n * rate * grown;
-  const denominator = 2n * half;
-  return amount => Number((BigInt(amount) * numerator + half) / denominator);
+  const grown = (one + rate) ** termMonths;
+  const half = one * (grown - one ** termMonths);
+  return Number((amount * 2n * rate * grown + half) / (2n * half));
+}
+
+/** Over a thousand times the relative error of the few operations in floating point. */
+const FLOAT_DOUBT = 1e-11;
+
+/**
+ * P·r / (1 − (1 + r)^−n), half up, prepared once to price many amounts. A payment so near a half
+ * that floating point could round it wrongly is worked out as an exact fraction.
+ */
+export function annuity(ratePct: number, termMonths: number): (amount: number) => number {
+  const units = unitsOf(ratePct);
+  if (units === 0) return amount => scale(amount, 1, termMonths);
+  const rate = units / MONTHLY_RATE_DIVISOR;
+  const factor = rate / -Math.expm1(-termMonths * Math.log1p(rate));
+  return amount => {
+    const payment = amount * factor;
+    const rounded = Math.round(payment);
+    if (0.5 - Math.abs(payment - rounded) > payment * FLOAT_DOUBT) return rounded;
+    return exactAnnuity(BigInt(amount), BigInt(units), BigInt(termMonths));
+  };
 }
 
 export function monthlyPaymentRub({ amountRub, ratePct, termMonths }: Borrowing): number {
@@ -89,14 +104,20 @@ export function totalInterestKop(instalments: readonly Instalment[]): number {
   return instalments.reduce((sum, { interestKop }) => sum + interestKop, 0);
 }
 
-const RATE_TOLERANCE = 1e-12;
+/** Newton's method squares the error at each step, so what is left after one this small is nil. */
+const RATE_TOLERANCE = 1e-9;
 
 /**
  * The full cost of credit in percent: 1200 × the monthly internal rate of return, to three
- * decimals. Present value is convex in the rate, so Newton's method climbs to it from zero.
+ * decimals. Present value is convex in the rate, so Newton's method finds it, and the
+ * sooner from a `guessPct` that is near.
  */
-export function fullCostPct(received: number, monthlyPayments: readonly number[]): number {
-  let rate = 0;
+export function fullCostPct(
+  received: number,
+  monthlyPayments: readonly number[],
+  guessPct = 0,
+): number {
+  let rate = guessPct / 1200;
   let step;
   do {
     const discount = 1 / (1 + rate);
@@ -112,7 +133,7 @@ export function fullCostPct(received: number, monthlyPayments: readonly number[]
     }
     step = value / (slope * discount);
     rate += step;
-  } while (step > RATE_TOLERANCE);
+  } while (Math.abs(step) > RATE_TOLERANCE);
   return Math.round(rate * 1200 * 1000) / 1000;
 }
 
@@ -135,6 +156,7 @@ export function costOf(loan: Borrowing, requiredCostPct = 0): LoanCost {
   const pskPct = fullCostPct(
     (loan.amountRub - requiredCostRub) * KOPECKS_IN_RUB,
     instalments.map(({ paymentKop }) => paymentKop),
+    loan.ratePct,
   );
   const totalKop = loan.amountRub * KOPECKS_IN_RUB + pskKop;
   return { monthlyRub, requiredCostRub, pskPct, pskKop, totalKop };

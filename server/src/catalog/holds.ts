@@ -1,6 +1,7 @@
 import type { HoldKind } from '@car-marketplace/contract/catalog/records';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
+import { prepared } from '../platform/database/prepared';
 import type { Transaction } from '../platform/database/types';
 import type { Platform } from '../platform/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -16,9 +17,17 @@ export interface Hold {
 
 const NO_HOLD = { holdKind: null, holdId: null };
 
+const carLock = prepared('lock_car', db =>
+  db
+    .select()
+    .from(cars)
+    .where(eq(cars.id, sql.placeholder('carId')))
+    .for('no key update'),
+);
+
 /** The car, locked until the transaction ends. Lock it before any row that refers to it. */
 export async function lockCar(tx: Transaction, carId: string): Promise<CarRow> {
-  const [car] = await tx.select().from(cars).where(eq(cars.id, carId)).for('no key update');
+  const [car] = await carLock(tx).execute({ carId });
   return found(car, 'car');
 }
 

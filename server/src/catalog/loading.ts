@@ -1,7 +1,8 @@
-import { asc, gt, sql, type SQL } from 'drizzle-orm';
+import { asc, gt, sql } from 'drizzle-orm';
 
 import { UNCHECKED } from '../history/digest';
 import { loadDigests } from '../history/reading';
+import { prepared } from '../platform/database/prepared';
 import type { Queryable } from '../platform/database/types';
 import type { Listing } from './listing';
 import { cars, type CarRow } from './tables';
@@ -11,20 +12,31 @@ export const LOAD_BATCH = 2000;
 
 export type StoredCar = Pick<Listing, 'car' | 'history'>;
 
-export function loadCars(db: Queryable, ids: readonly string[]): Promise<StoredCar[]> {
-  return load(db, sql`${cars.id} = any(${sql.param(ids)})`);
+const carsById = prepared('cars_by_id', db =>
+  db
+    .select()
+    .from(cars)
+    .where(sql`${cars.id} = any(${sql.placeholder('ids')})`),
+);
+
+export async function loadCars(db: Queryable, ids: readonly string[]): Promise<StoredCar[]> {
+  return withHistories(db, await carsById(db).execute({ ids }));
 }
 
 export async function* loadEveryCar(db: Queryable): AsyncGenerator<StoredCar[]> {
-  let batch = await load(db, undefined);
-  for (let last = batch.at(-1); last; last = batch.at(-1)) {
-    yield batch;
-    batch = await load(db, gt(cars.id, last.car.id));
+  const batchAfter = (last?: CarRow) =>
+    db
+      .select()
+      .from(cars)
+      .where(last && gt(cars.id, last.id))
+      .orderBy(asc(cars.id))
+      .limit(LOAD_BATCH);
+  for (let rows = await batchAfter(); rows.length > 0; rows = await batchAfter(rows.at(-1))) {
+    yield await withHistories(db, rows);
   }
 }
 
-async function load(db: Queryable, where: SQL | undefined): Promise<StoredCar[]> {
-  const rows = await db.select().from(cars).where(where).orderBy(asc(cars.id)).limit(LOAD_BATCH);
+async function withHistories(db: Queryable, rows: CarRow[]): Promise<StoredCar[]> {
   shareTexts(rows);
   const vins = rows.flatMap(({ vin }) => vin ?? []);
   const digests = await loadDigests(db, vins);

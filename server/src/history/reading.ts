@@ -2,6 +2,7 @@ import type { HistoryCheck } from '@car-marketplace/contract/history/checks';
 import type { VinReport } from '@car-marketplace/contract/history/records';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
+import { prepared } from '../platform/database/prepared';
 import { lockName } from '../platform/database/queries';
 import type { Queryable, Transaction } from '../platform/database/types';
 import type { HistoryDigest } from './digest';
@@ -13,12 +14,23 @@ export function lockHistory(tx: Transaction, vin: string): Promise<void> {
   return lockName(tx, `history ${vin}`);
 }
 
-export async function loadChecks(db: Queryable, vin: string): Promise<HistoryCheck[]> {
-  const { source, checkedAt, answers } = historyChecks;
-  const rows = await db
+const checksOfVin = prepared('checks_of_vin', db => {
+  const { vin, source, checkedAt, answers, retractedAt } = historyChecks;
+  return db
     .select({ source, checkedAt, answers })
     .from(historyChecks)
-    .where(and(eq(historyChecks.vin, vin), isNull(historyChecks.retractedAt)));
+    .where(and(eq(vin, sql.placeholder('vin')), isNull(retractedAt)));
+});
+
+const digestsOfVins = prepared('digests_of_vins', db =>
+  db
+    .select()
+    .from(historyDigests)
+    .where(sql`${historyDigests.vin} = any(${sql.placeholder('vins')})`),
+);
+
+export async function loadChecks(db: Queryable, vin: string): Promise<HistoryCheck[]> {
+  const rows = await checksOfVin(db).execute({ vin });
   return rows.map(row => ({
     source: row.source,
     checkedAt: row.checkedAt.toISOString(),
@@ -36,14 +48,11 @@ export async function lockReport(tx: Transaction, listing: Listing, now: Date): 
   return readReport(tx, listing, now);
 }
 
-/** The digests of these VINs, or of all. A VIN that has none is `UNCHECKED`. */
+/** The digests of these VINs. A VIN that has none is `UNCHECKED`. */
 export async function loadDigests(
   db: Queryable,
-  vins?: readonly string[],
+  vins: readonly string[],
 ): Promise<Map<string, HistoryDigest>> {
-  const rows = await db
-    .select()
-    .from(historyDigests)
-    .where(vins && sql`${historyDigests.vin} = any(${sql.param(vins)})`);
+  const rows = await digestsOfVins(db).execute({ vins });
   return new Map(rows.map(({ vin, ...digest }) => [vin, digest]));
 }

@@ -1,5 +1,6 @@
 import { MAX_PROGRAMMES, type Programme } from '@car-marketplace/contract/lenders/records';
 
+import { prepared } from '../platform/database/prepared';
 import { lockName } from '../platform/database/queries';
 import type { Queryable } from '../platform/database/types';
 import { defineEvent } from '../platform/events';
@@ -9,9 +10,13 @@ import { programmes } from './tables';
 
 export const programmesChanged = defineEvent<{ slug: string }>('programmes.changed');
 
+const everyProgramme = prepared('every_programme', db =>
+  db.select().from(programmes).orderBy(programmes.ratePct, programmes.slug),
+);
+
 /** Every programme, paused ones too, from the lowest rate. */
 export function loadProgrammes(db: Queryable): Promise<Programme[]> {
-  return db.select().from(programmes).orderBy(programmes.ratePct, programmes.slug);
+  return everyProgramme(db).execute();
 }
 
 export function saveProgramme(platform: Platform, programme: Programme): Promise<Programme> {

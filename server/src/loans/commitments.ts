@@ -1,7 +1,8 @@
 import { moscowDate } from '@car-marketplace/contract/loans/schedule';
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 
 import type { VerifiedPerson } from '../identity/person';
+import { prepared } from '../platform/database/prepared';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
 import type { Step } from './steps';
@@ -19,22 +20,26 @@ export function personHashOf({ config, keys }: Platform, person: VerifiedPerson)
   return config.onePendingHandoverPerPerson ? keys.hash(PERSON, person.portalSubject) : null;
 }
 
-/** What the account, and the same person under any other account, has already signed. */
-export async function commitmentsOf(step: Step, person: VerifiedPerson): Promise<Commitments> {
-  const { platform, tx, now, loan } = step;
-  const samePerson = inArray(
-    loans.personHash,
-    platform.keys.allHashes(PERSON, person.portalSubject),
-  );
-  const signed = await tx
+const signedLoans = prepared('signed_loans_of_person', db =>
+  db
     .select({ contract: loans.contract, handoverStatus: loans.handoverStatus })
     .from(loans)
     .where(
       and(
-        or(eq(loans.userId, loan.userId), samePerson),
+        or(
+          eq(loans.userId, sql.placeholder('userId')),
+          sql`${loans.personHash} = any(${sql.placeholder('personHashes')})`,
+        ),
         inArray(loans.handoverStatus, ['pending', 'completed']),
       ),
-    );
+    ),
+);
+
+/** What the account, and the same person under any other account, has already signed. */
+export async function commitmentsOf(step: Step, person: VerifiedPerson): Promise<Commitments> {
+  const { platform, tx, now, loan } = step;
+  const personHashes = platform.keys.allHashes(PERSON, person.portalSubject);
+  const signed = await signedLoans(tx).execute({ userId: loan.userId, personHashes });
   const today = moscowDate(now);
   const payments = signed.map(({ contract }) =>
     contract && contract.lastPaymentDate >= today ? contract.monthlyRub : 0,

@@ -5,6 +5,7 @@ import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
 import { accountErased } from '../auth/events';
 import { carsChanged } from '../catalog/events';
 import { lockCar } from '../catalog/holds';
+import { prepared } from '../platform/database/prepared';
 import type { Transaction } from '../platform/database/types';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
@@ -29,14 +30,17 @@ const WITHOUT_PERSONAL_DATA = {
   contract: null,
 } satisfies LoanChanges;
 
-/** Runs on every change to a car, and most cars have no open application: that costs one lookup. */
-async function followCars(tx: Transaction, carIds: string[], now: Date): Promise<void> {
-  const open = await tx
+const openLoansOfCars = prepared('lock_open_loans_of_cars', db =>
+  db
     .select()
     .from(loans)
-    .where(and(IS_OPEN, sql`${loans.carId} = any(${sql.param(carIds)}::uuid[])`))
-    .for('no key update');
-  for (const loan of open) {
+    .where(and(IS_OPEN, sql`${loans.carId} = any(${sql.placeholder('carIds')})`))
+    .for('no key update'),
+);
+
+/** Runs on every change to a car, and most cars have no open application: that costs one lookup. */
+async function followCars(tx: Transaction, carIds: string[], now: Date): Promise<void> {
+  for (const loan of await openLoansOfCars(tx).execute({ carIds })) {
     const reason = expiryAfterChange(loan, await lockCar(tx, loan.carId));
     if (reason && !hasLapsed(loan, now)) await expire(tx, loan, reason, now);
   }

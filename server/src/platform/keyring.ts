@@ -4,6 +4,7 @@ import {
   createHmac,
   createPrivateKey,
   createPublicKey,
+  createSecretKey,
   randomBytes,
   timingSafeEqual,
   type KeyObject,
@@ -15,8 +16,17 @@ const ID_END = 8;
 const NONCE_END = ID_END + 12;
 const TAG_END = NONCE_END + 16;
 
-function derive({ secret }: KeySet, purpose: string): Buffer {
-  return createHmac('sha256', Buffer.from(secret, 'base64')).update(purpose).digest();
+const derivedKeys = new WeakMap<KeySet, Map<string, KeyObject>>();
+
+function derive(set: KeySet, purpose: string): KeyObject {
+  const ofSet = derivedKeys.get(set) ?? new Map<string, KeyObject>();
+  let key = ofSet.get(purpose);
+  if (!key) {
+    const secret = Buffer.from(set.secret, 'base64');
+    key = createSecretKey(createHmac('sha256', secret).update(purpose).digest());
+    derivedKeys.set(set, ofSet.set(purpose, key));
+  }
+  return key;
 }
 
 function hashWith(set: KeySet, purpose: string, text: string): string {

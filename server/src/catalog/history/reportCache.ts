@@ -1,10 +1,11 @@
 import type { HistoryReport } from '@car-marketplace/contract/history/records';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
 import { historyChanged } from '../../history/events';
 import { readReport } from '../../history/reading';
 import { reportHoldsUntil } from '../../history/report';
+import { prepared } from '../../platform/database/prepared';
 import type { Platform } from '../../platform/platform';
 import { found } from '../../platform/refusal';
 import { carsChanged } from '../events';
@@ -12,11 +13,16 @@ import { cars } from '../tables';
 
 const MAX_CACHED_BYTES = 24 * 1024 * 1024;
 
-export async function readCarHistory({ db, clock }: Platform, carId: string) {
-  const [row] = await db
-    .select()
+const listedCar = prepared('listed_car', db => {
+  const { id, vin, make, model, year, mileageKm } = cars;
+  return db
+    .select({ id, vin, make, model, year, mileageKm })
     .from(cars)
-    .where(and(eq(cars.id, carId), eq(cars.listed, true)));
+    .where(and(eq(id, sql.placeholder('carId')), eq(cars.listed, true)));
+});
+
+export async function readCarHistory({ db, clock }: Platform, carId: string) {
+  const [row] = await listedCar(db).execute({ carId });
   const car = found(row, 'car');
   const report: HistoryReport = { carId: car.id, ...(await readReport(db, car, clock.now())) };
   return { car, report };

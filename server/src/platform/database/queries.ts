@@ -1,5 +1,6 @@
 import { DrizzleQueryError, sql } from 'drizzle-orm';
 
+import { prepared } from './prepared';
 import type { Transaction } from './types';
 
 /** The row of a statement that always returns one, such as `insert … returning`. */
@@ -9,9 +10,15 @@ export function onlyRow<T>(rows: T[]): T {
   return row;
 }
 
+const nameLock = prepared('lock_name', db =>
+  db
+    .select({ locked: sql`1` })
+    .from(sql`pg_advisory_xact_lock(hashtextextended(${sql.placeholder('name')}, 0))`),
+);
+
 /** Holds a lock on a name until the transaction ends, for rules about rows that may not exist yet. */
 export async function lockName(tx: Transaction, name: string): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+  await nameLock(tx).execute({ name });
 }
 
 export function violatesConstraint(error: unknown, name: string): boolean {

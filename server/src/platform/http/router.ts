@@ -13,6 +13,7 @@ import { isSameSecret } from '../keyring';
 import type { Platform } from '../platform';
 import { Refusal } from '../refusal';
 import type { Caller, Identify } from './caller';
+import { compiled } from './compiled';
 import { writeOnce } from './idempotency';
 import { SerialisedJson, type Download } from './replies';
 
@@ -81,7 +82,7 @@ function schemaOf({
 /** Parsing drops whatever the contract does not name, so a stray column cannot leak. */
 function toJson(endpoint: Endpoint, answer: unknown): string | Buffer {
   if (answer instanceof SerialisedJson) return answer.json;
-  return JSON.stringify(endpoint.reply ? endpoint.reply.parse(answer) : {});
+  return JSON.stringify(endpoint.reply ? compiled(endpoint.reply).parse(answer) : {});
 }
 
 function sendFile(reply: FastifyReply, contentType: string, file: Download): FastifyReply {
@@ -121,7 +122,9 @@ export class Router {
       const run = async () => toJson(endpoint, await handler(call));
       const isKeyed = caller && method !== 'GET' && IDEMPOTENCY_HEADER in request.headers;
       const json = await (isKeyed ? writeOnce(this.platform, caller, request, run) : run());
-      return reply.type(JSON_TYPE).send(json);
+      // Returned rather than sent: awaiting a reply adds stream listeners to every request.
+      reply.type(JSON_TYPE);
+      return json;
     };
 
     // Before the body is read, so that a stranger cannot make us take in a large upload.

@@ -8,6 +8,7 @@ import type { z } from 'zod';
 import { isExemptFromAddressLimits } from '../config';
 import type { Platform } from '../platform';
 import { rateLimited, Refusal } from '../refusal';
+import { compiled } from './compiled';
 import { replyWithError } from './errors';
 import { forgetOldWrites } from './idempotency';
 import { validatePart } from './validation';
@@ -29,7 +30,7 @@ export async function createHttpServer(platform: Platform): Promise<FastifyInsta
   });
 
   fastify.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => value => ({
-    value: validatePart(schema, httpPart, value),
+    value: validatePart(compiled(schema), httpPart, value),
   }));
   // The router serialises. Reply schemas are on the routes for OpenAPI alone.
   fastify.setSerializerCompiler(() => JSON.stringify);
@@ -56,6 +57,12 @@ export async function createHttpServer(platform: Platform): Promise<FastifyInsta
   await fastify.register(rateLimit, {
     max: config.requestsPerMinutePerAddress,
     timeWindow: 60_000,
+    // Only a refusal tells of the limit.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     allowList: request => isExemptFromAddressLimits(config, request.ip),
     errorResponseBuilder: (_request, { ttl }) =>
       rateLimited('Too many requests from this address', Math.ceil(ttl / 1000)),

@@ -33,8 +33,9 @@ export function parseJsonFile(bytes: Buffer): unknown {
 export function validatePart(schema: z.ZodType, part: string | undefined, value: unknown): unknown {
   if (part === 'querystring') {
     // `?priceMax=` is how a form says "not set".
-    const given = Object.entries(value as object).filter(([, text]) => text !== '');
-    return validated(schema, Object.fromEntries(given));
+    const query = value as Record<string, unknown>;
+    for (const name in query) if (query[name] === '') Reflect.deleteProperty(query, name);
+    return validated(schema, query);
   }
   try {
     return validated(schema, value ?? {});

@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 import { Piscina } from 'piscina';
 
 import type { PdfDocument } from './document';
@@ -15,8 +13,10 @@ function startPool(): Piscina<PdfDocument, Uint8Array> {
     execArgv: isSource ? ['--import', 'tsx'] : [],
     // An idle thread gives its memory back, and never keeps the process alive.
     minThreads: 0,
-    maxThreads: Math.min(2, availableParallelism()),
     idleTimeout: IDLE_MS,
+    // Each thread is another heap and copy of the fonts. More contracts than one can draw need more nodes.
+    maxThreads: 1,
+    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 },
   });
 }
 

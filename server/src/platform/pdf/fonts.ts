@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
+import { create, type Font, type GlyphRun } from 'fontkit';
+import { LRUCache } from 'lru-cache';
+
+/** Room for a contract's fixed wording, with the figures of the last few beside it. */
+const REMEMBERED_WORDS = 3000;
+
+export type Fonts = Record<'regular' | 'bold', PDFKit.Mixins.PDFFontSource>;
+
+function readFont(name: string): Buffer {
+  return readFileSync(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
+}
+
+export const FONT_FILES = { regular: readFont('DejaVuSans'), bold: readFont('DejaVuSans-Bold') };
+
+/** pdfkit scales a run's positions in place, and then reads its width from them. */
+function copyOf(run: GlyphRun): GlyphRun {
+  const positions = run.positions.map(position => ({ ...position }));
+  return Object.assign(Object.create(run) as GlyphRun, { positions });
+}
+
+/**
+ * A font for many documents. Given a file, pdfkit parses it and shapes every word again for each
+ * document, which is most of the work of drawing one.
+ */
+export function sharedFont(file: Buffer): PDFKit.Mixins.PDFFontSource {
+  const font = create(file) as Font;
+  const shape = font.layout.bind(font);
+  const runs = new LRUCache<string, GlyphRun>({
+    max: REMEMBERED_WORDS,
+    memoMethod: word => shape(word),
+  });
+  // We ask for no OpenType features, so the word alone decides its shape.
+  font.layout = (word: string) => copyOf(runs.memo(word));
+  // pdfkit takes an open font too, which its types do not say.
+  return font as unknown as PDFKit.Mixins.PDFFontSource;
+}

@@ -62,6 +62,13 @@ describe('the monthly payment', () => {
     expect(annuity(ratePct, termMonths)(amount * 1e6) / 1e6).toBe(payment);
   });
 
+  it('rounds an exact half up, wherever floating point puts it', () => {
+    // Over two months at 1% a month, 10,050 × k gives a payment of 5,100.5 × k.
+    for (let odd = 1; odd < 2000; odd += 2) {
+      expect(annuity(12, 2)(10_050 * odd)).toBe(5100.5 * odd + 0.5);
+    }
+  });
+
   it('agrees with formulajs', () => {
     fc.assert(
       fc.property(anyLoan, loan => {

@@ -72,32 +72,41 @@ export function monthlyPaymentRub({ amountRub, ratePct, termMonths }: Borrowing)
   return annuity(ratePct, termMonths)(amountRub);
 }
 
+type Repayment = Omit<Borrowing, 'amountRub'>;
+
 /** Pays a debt down by a level payment. The last one clears the balance, at the term or before. */
-export function amortise(
+function payDown(
   debtKop: number,
   levelPaymentKop: number,
-  { ratePct, termMonths }: Omit<Borrowing, 'amountRub'>,
-): Instalment[] {
+  { ratePct, termMonths }: Repayment,
+  pay: (interestKop: number, principalKop: number, balanceKop: number) => void,
+): void {
   const rate = unitsOf(ratePct);
-  const instalments: Instalment[] = [];
   let balanceKop = debtKop;
   for (let month = 1; balanceKop > 0; month++) {
     const interestKop = scale(balanceKop, rate, MONTHLY_RATE_DIVISOR);
     const levelPrincipalKop = Math.max(0, levelPaymentKop - interestKop);
     const principalKop = month < termMonths ? Math.min(balanceKop, levelPrincipalKop) : balanceKop;
     balanceKop -= principalKop;
+    pay(interestKop, principalKop, balanceKop);
+  }
+}
+
+export function amortise(debtKop: number, levelPaymentKop: number, terms: Repayment): Instalment[] {
+  const instalments: Instalment[] = [];
+  payDown(debtKop, levelPaymentKop, terms, (interestKop, principalKop, balanceKop) =>
     instalments.push({
       paymentKop: principalKop + interestKop,
       interestKop,
       principalKop,
       balanceKop,
-    });
-  }
+    }),
+  );
   return instalments;
 }
 
-export function instalmentsOf(loan: Borrowing, monthlyRub = monthlyPaymentRub(loan)): Instalment[] {
-  return amortise(loan.amountRub * KOPECKS_IN_RUB, monthlyRub * KOPECKS_IN_RUB, loan);
+export function instalmentsOf(loan: Borrowing): Instalment[] {
+  return amortise(loan.amountRub * KOPECKS_IN_RUB, monthlyPaymentRub(loan) * KOPECKS_IN_RUB, loan);
 }
 
 export function totalInterestKop(instalments: readonly Instalment[]): number {
@@ -150,16 +159,22 @@ export interface LoanCost {
 
 export function costOf(loan: Borrowing, requiredCostPct = 0): LoanCost {
   const monthlyRub = monthlyPaymentRub(loan);
-  const instalments = instalmentsOf(loan, monthlyRub);
+  const debtKop = loan.amountRub * KOPECKS_IN_RUB;
+  const paymentsKop: number[] = [];
+  payDown(debtKop, monthlyRub * KOPECKS_IN_RUB, loan, (interestKop, principalKop) =>
+    paymentsKop.push(interestKop + principalKop),
+  );
   const requiredCostRub = shareOf(loan.amountRub, requiredCostPct);
-  const pskKop = totalInterestKop(instalments) + requiredCostRub * KOPECKS_IN_RUB;
+  const totalKop = paymentsKop.reduce(
+    (sum, payment) => sum + payment,
+    requiredCostRub * KOPECKS_IN_RUB,
+  );
   const pskPct = fullCostPct(
     (loan.amountRub - requiredCostRub) * KOPECKS_IN_RUB,
-    instalments.map(({ paymentKop }) => paymentKop),
+    paymentsKop,
     loan.ratePct,
   );
-  const totalKop = loan.amountRub * KOPECKS_IN_RUB + pskKop;
-  return { monthlyRub, requiredCostRub, pskPct, pskKop, totalKop };
+  return { monthlyRub, requiredCostRub, pskPct, pskKop: totalKop - debtKop, totalKop };
 }
 
 /** All monthly loan payments as a percentage of monthly income, to one decimal. */

@@ -11,7 +11,7 @@ import { found } from '../../platform/refusal';
 import { carsChanged } from '../events';
 import { cars } from '../tables';
 
-const MAX_CACHED_BYTES = 24 * 1024 * 1024;
+const MAX_CACHED_BYTES = 16 * 1024 * 1024;
 
 const listedCar = prepared('listed_car', db => {
   const { id, vin, make, model, year, mileageKm } = cars;

@@ -117,9 +117,10 @@ export class Router {
       const { params, query, body, caller } = request;
       const file = upload && (body ?? Buffer.alloc(0));
       const call = { params, query, body, file, caller, request } as unknown as Call<E>;
-      if (download) return sendFile(reply, download.contentType, (await handler(call)) as Download);
+      const answer = (): unknown => handler(call);
+      if (download) return sendFile(reply, download.contentType, (await answer()) as Download);
 
-      const run = async () => toJson(endpoint, await handler(call));
+      const run = async () => toJson(endpoint, await answer());
       const isKeyed = caller && method !== 'GET' && IDEMPOTENCY_HEADER in request.headers;
       const json = await (isKeyed ? writeOnce(this.platform, caller, request, run) : run());
       // Returned rather than sent: awaiting a reply adds stream listeners to every request.

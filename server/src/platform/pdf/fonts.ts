@@ -15,15 +15,29 @@ function readFont(name: string): Buffer {
 
 export const FONT_FILES = { regular: readFont('DejaVuSans'), bold: readFont('DejaVuSans-Bold') };
 
-/** pdfkit scales a run's positions in place, and then reads its width from them. */
-function copyOf(run: GlyphRun): GlyphRun {
-  const positions = run.positions.map(position => ({ ...position }));
-  return Object.assign(Object.create(run) as GlyphRun, { positions });
+/** What pdfkit reads of a shaped word. It scales the positions in place, so it needs its own. */
+class RunCopy {
+  readonly glyphs: GlyphRun['glyphs'];
+  readonly positions: GlyphRun['positions'];
+
+  constructor({ glyphs, positions }: GlyphRun) {
+    this.glyphs = glyphs;
+    this.positions = positions.map(({ xAdvance, yAdvance, xOffset, yOffset }) => ({
+      xAdvance,
+      yAdvance,
+      xOffset,
+      yOffset,
+    }));
+  }
+
+  get advanceWidth(): number {
+    return this.positions.reduce((width, { xAdvance }) => width + xAdvance, 0);
+  }
 }
 
 /**
  * A font for many documents. Given a file, pdfkit parses it and shapes every word again for each
- * document, which is most of the work of drawing one.
+ * document.
  */
 export function sharedFont(file: Buffer): PDFKit.Mixins.PDFFontSource {
   const font = create(file) as Font;
@@ -33,7 +47,7 @@ export function sharedFont(file: Buffer): PDFKit.Mixins.PDFFontSource {
     memoMethod: word => shape(word),
   });
   // We ask for no OpenType features, so the word alone decides its shape.
-  font.layout = (word: string) => copyOf(runs.memo(word));
+  font.layout = (word: string) => new RunCopy(runs.memo(word)) as GlyphRun;
   // pdfkit takes an open font too, which its types do not say.
   return font as unknown as PDFKit.Mixins.PDFFontSource;
 }

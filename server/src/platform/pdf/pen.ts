@@ -3,12 +3,13 @@ import { INK, PAGE, type TextStyle } from './document';
 export type Pen = PDFKit.PDFDocument;
 
 export const BODY_SIZE = 9.5;
+export const LINE_GAP = 1;
 
 /** Sets the pen to a style, and gives the options to write or measure with. */
 export function applyStyle(pen: Pen, style: TextStyle, width: number): PDFKit.Mixins.TextOptions {
   pen.font(style.bold ? 'bold' : 'regular', style.size ?? BODY_SIZE);
   pen.fillColor(style.colour ?? INK.text);
-  return { width, align: style.align ?? 'left', lineGap: 1 };
+  return { width, align: style.align ?? 'left', lineGap: LINE_GAP };
 }
 
 export function fitsOnPage(pen: Pen, height: number): boolean {

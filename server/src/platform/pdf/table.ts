@@ -1,8 +1,22 @@
 import { CONTENT_WIDTH, INK, PAGE, type PdfCell, type PdfTable } from './document';
-import { applyStyle, fitsOnPage, makeRoom, type Pen } from './pen';
+import { applyStyle, fitsOnPage, LINE_GAP, makeRoom, type Pen } from './pen';
 
 const TABLE_SIZE = 8.5;
 const PADDING = { x: 5, y: 3.5 };
+const ROOM_BEFORE = { left: 0, justify: 0, center: 0.5, right: 1 };
+
+/** Most cells are one line, which is placed here without the cost of pdfkit's word wrapping. */
+function placeCell(pen: Pen, cell: Exclude<PdfCell, string>, x: number, width: number) {
+  const wrapped = applyStyle(pen, cell, width);
+  const room = /[\n\r\u00ad]/.test(cell.text) ? -1 : width - pen.widthOfString(cell.text);
+  if (room < 0 || cell.text === '') {
+    // A height keeps pdfkit from turning the page in the middle of a row.
+    const options = { ...wrapped, height: PAGE.height };
+    return { textX: x, height: pen.heightOfString(cell.text, wrapped), options };
+  }
+  const textX = x + room * ROOM_BEFORE[cell.align ?? 'left'];
+  return { textX, height: pen.currentLineHeight(true) + LINE_GAP, options: { lineBreak: false } };
+}
 
 function layOutRow(pen: Pen, table: PdfTable, row: PdfCell[]) {
   const shares = table.columns.reduce((sum, { width }) => sum + width, 0);
@@ -14,7 +28,7 @@ function layOutRow(pen: Pen, table: PdfTable, row: PdfCell[]) {
     const x = left + PADDING.x;
     const width = (CONTENT_WIDTH * share) / shares - 2 * PADDING.x;
     left += width + 2 * PADDING.x;
-    return { cell, x, width, height: pen.heightOfString(cell.text, applyStyle(pen, cell, width)) };
+    return { cell, x, width, ...placeCell(pen, cell, x, width) };
   });
   return { cells, height: Math.max(...cells.map(({ height }) => height)) + 2 * PADDING.y };
 }
@@ -28,12 +42,9 @@ function drawRow(pen: Pen, { cells, height }: ReturnType<typeof layOutRow>, tint
     pen.moveTo(x - PADDING.x, top).lineTo(x - PADDING.x, top + height);
   }
   pen.lineWidth(0.5).stroke(INK.rule);
-  for (const { cell, x, width } of cells) {
-    // A height keeps pdfkit from turning the page in the middle of a row.
-    pen.text(cell.text, x, top + PADDING.y, {
-      ...applyStyle(pen, cell, width),
-      height: PAGE.height,
-    });
+  for (const { cell, textX, width, options } of cells) {
+    applyStyle(pen, cell, width);
+    pen.text(cell.text, textX, top + PADDING.y, options);
   }
   pen.y = top + height;
 }

@@ -32,7 +32,7 @@ body {
 }
 
 /* The box around a text field shows its focus. */
-input:not([type='range'], [type='date'], [type='checkbox'], [role='searchbox']),
+input:not([type='range'], [type='date'], [type='checkbox']),
 textarea {
   outline: none;
 }

@@ -35,8 +35,8 @@ export function CarCard({ car, onOpen }: CarCardProps) {
             {format.rub(car.priceRub)}
           </Text>
         </Row>
-        <Row>
-          <Text variant="small" color="secondary" numberOfLines={1} style={styles.version}>
+        <Row top>
+          <Text variant="small" color="secondary" numberOfLines={3} style={styles.version}>
             {factLine(car.year, car.trim)}
           </Text>
           {car.fromMonthlyRub !== null && (
@@ -95,8 +95,8 @@ const useStyles = themed(colors => ({
   body: { gap: 2, padding: space.md },
   title: { flexGrow: 1, flexBasis: textRoom(110) },
   price: { fontWeight: '800' },
-  version: { flex: 1, minWidth: textRoom(40) },
-  monthly: { flexShrink: 1, textAlign: 'right' },
+  version: { flex: 1 },
+  monthly: { maxWidth: '55%', lineHeight: 20, textAlign: 'right' },
   strip: {
     overflow: 'hidden',
     marginVertical: space.sm,

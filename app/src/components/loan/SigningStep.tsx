@@ -93,12 +93,12 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
         historyChanges={historyChanged ? changes : null}
         carBlocked={carBlocked}
       />
-      <LoanFigures loan={loan} offer={offer} />
-      <LoanDocuments loan={loan} contract={contract} />
-      {!pinned && footer}
       <Card>
         <FinancedCarRow car={loan.car} />
       </Card>
+      <LoanFigures loan={loan} offer={offer} />
+      <LoanDocuments loan={loan} contract={contract} />
+      {!pinned && footer}
       {loan.acceptBy && !carBlocked && (
         <>
           <Text variant="small" color="secondary" centered>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { type StyleProp, TextInput, View, type ViewStyle } from 'react-native';
 
 import { useT } from '../../i18n';
@@ -19,9 +20,11 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange, style }: SearchFieldProps) {
   const t = useT();
   const styles = useStyles();
+  const fieldStyles = useFieldStyles();
   const colors = useColors();
+  const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.box, style]}>
+    <View style={[styles.box, focused && fieldStyles.focused, style]}>
       <Icon name="magnify" color="onMuted" />
       <TextInput
         role="searchbox"
@@ -30,11 +33,13 @@ export function SearchField({ label, value, onChange, style }: SearchFieldProps)
         placeholderTextColor={colors.onMuted}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={useFieldStyles().input}
+        style={fieldStyles.input}
       />
       {value !== '' && (
         <IconButton icon="close-circle" label={t('common.clear')} onPress={() => onChange('')} />

@@ -1,4 +1,6 @@
 import {
+  type GestureResponderEvent,
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -12,11 +14,24 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** react-native-web lets Space press only a button, but it is the key for any checkbox or radio. */
+function pressedBySpace({ role, onPress, disabled }: TouchableProps) {
+  if (Platform.OS !== 'web' || disabled || (role !== 'checkbox' && role !== 'radio')) return null;
+  return {
+    onKeyDown(event: GestureResponderEvent & { key: string; repeat: boolean }) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      if (!event.repeat) onPress?.(event);
+    },
+  };
+}
+
 export function Touchable({ feedback = 'dim', style, ...rest }: TouchableProps) {
   return (
     <Pressable
       role="button"
       {...rest}
+      {...pressedBySpace(rest)}
       style={({ pressed }) => [style, pressed && styles[feedback]]}
     />
   );

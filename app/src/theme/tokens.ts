@@ -1,4 +1,4 @@
-import { PixelRatio, type TextStyle } from 'react-native';
+import { PixelRatio, type TextStyle, useWindowDimensions } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, gutter: 16 } as const;
 
@@ -15,6 +15,11 @@ export const size = {
 
 /** Room for some words: it grows with the user's text size, so a wrapping row breaks in time. */
 export const textRoom = (points: number) => points * PixelRatio.getFontScale();
+
+/** Whether the user's text is so large that words need a line to themselves. */
+export function useLargeText() {
+  return useWindowDimensions().fontScale >= 1.5;
+}
 
 export const typography = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.5 },

@@ -1,12 +1,12 @@
 import type { Car } from '@car-marketplace/contract/catalog/records';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../i18n';
-import { radius } from '../../theme';
 import { carTitle, factLine } from '../../utils/cars';
-import { Row, Text } from '../ui';
+import { Text } from '../ui';
 import { CarPhoto } from './CarPhoto';
+import { CarRow } from './CarRow';
 
 interface CarSummaryProps {
   car: Pick<Car, 'make' | 'model' | 'year' | 'mileageKm' | 'priceRub' | 'photos' | 'placeholder'>;
@@ -18,24 +18,16 @@ interface CarSummaryProps {
 export function CarSummary({ car, children }: CarSummaryProps) {
   const format = useFormat();
   return (
-    <Row gap="md">
-      <CarPhoto car={car} style={styles.photo} />
-      <View style={styles.words}>
-        <Text variant="strong">{carTitle(car)}</Text>
-        <Text variant="small" color="secondary">
-          {factLine(car.year, format.km(car.mileageKm))}
+    <CarRow
+      photo={<CarPhoto car={car} style={StyleSheet.absoluteFill} />}
+      title={carTitle(car)}
+      facts={factLine(car.year, format.km(car.mileageKm))}
+    >
+      {children ?? (
+        <Text variant="strong" color="accent">
+          {format.rub(car.priceRub)}
         </Text>
-        {children ?? (
-          <Text variant="strong" color="accent">
-            {format.rub(car.priceRub)}
-          </Text>
-        )}
-      </View>
-    </Row>
+      )}
+    </CarRow>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { width: 96, height: 64, borderRadius: radius.field },
-  words: { flex: 1 },
-});

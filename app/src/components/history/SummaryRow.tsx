@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, space } from '../../theme';
+import { type ColorName, space, useLargeText } from '../../theme';
 import { factLine } from '../../utils/cars';
 import { Icon, type IconName, Text, Touchable } from '../ui';
 import type { Standing } from './looks';
@@ -28,6 +28,7 @@ interface SummaryRowProps {
 /** A state and the date on which it was checked. */
 export function SummaryRow({ icon, summary, title, withSources, onPress }: SummaryRowProps) {
   const words = useWording();
+  const largeText = useLargeText();
   const { standing, text, check } = summary;
   const note = factLine(
     checkedLine(check, words),
@@ -35,7 +36,7 @@ export function SummaryRow({ icon, summary, title, withSources, onPress }: Summa
   );
   const content = (
     <>
-      <StandingDisc icon={icon} standing={standing} />
+      {!largeText && <StandingDisc icon={icon} standing={standing} />}
       <View style={styles.texts}>
         {title ? (
           <Text variant="small" color="secondary">

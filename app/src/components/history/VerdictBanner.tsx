@@ -1,7 +1,7 @@
 import type { VinReport } from '@car-marketplace/contract/history/records';
 import { View } from 'react-native';
 
-import { radius, space, themed, tones, useColors } from '../../theme';
+import { radius, space, textRoom, themed, tones, useColors } from '../../theme';
 import { Icon, Row, Stack, Text } from '../ui';
 import { VERDICT_LOOKS } from './looks';
 import { verdictSentence } from './verdictSentence';
@@ -15,11 +15,11 @@ export function VerdictBanner({ report }: { report: VinReport }) {
   const { tone, icon } = VERDICT_LOOKS[report.verdict];
   const { ink, ground } = tones[tone];
   return (
-    <Row accessible top gap="md" style={[styles.banner, { backgroundColor: colors[ground] }]}>
+    <Row accessible top wrap gap="md" style={[styles.banner, { backgroundColor: colors[ground] }]}>
       <View style={[styles.seal, { backgroundColor: colors[ink] }]}>
         <Icon name={icon} size={24} color="surface" />
       </View>
-      <Stack grow gap="xs">
+      <Stack gap="xs" style={styles.words}>
         <Text variant="subheading" color={tone === 'neutral' ? 'text' : ink}>
           {words.t(`history.verdicts.${report.verdict}`)}
         </Text>
@@ -31,6 +31,7 @@ export function VerdictBanner({ report }: { report: VinReport }) {
 
 const useStyles = themed(() => ({
   banner: { padding: space.lg },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(140) },
   seal: {
     width: 40,
     height: 40,

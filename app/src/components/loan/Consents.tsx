@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 
 import type { ApplicationControl } from '../../hooks/applicationForm';
 import { useLanguage, useT } from '../../i18n';
+import { useLargeText } from '../../theme';
 import { Button, Card, Checkbox, FieldNote, Row, Sheet, Stack, Text } from '../ui';
 
 interface ConsentsProps {
@@ -13,6 +14,8 @@ interface ConsentsProps {
 
 export function Consents({ control, texts }: ConsentsProps) {
   const t = useT();
+  const largeText = useLargeText();
+  const Line = largeText ? Stack : Row;
   const language = useLanguage();
   const { field, fieldState } = useController({ control, name: 'consents' });
   const [reading, setReading] = useState<ConsentText>();
@@ -27,8 +30,8 @@ export function Consents({ control, texts }: ConsentsProps) {
       <FieldNote error={fieldState.error && t('loan.form.consentsNeeded')} />
       <Stack gap="xs">
         {texts.map(consent => (
-          <Row key={consent.kind} gap="xs">
-            <Stack grow>
+          <Line key={consent.kind} gap="xs">
+            <Stack grow={!largeText}>
               <Checkbox
                 label={t(`loan.form.consents.${consent.kind}`)}
                 value={field.value.includes(consent.kind)}
@@ -41,7 +44,7 @@ export function Consents({ control, texts }: ConsentsProps) {
               aria-label={`${t('loan.form.read')}: ${consent.title[language]}`}
               onPress={() => setReading(consent)}
             />
-          </Row>
+          </Line>
         ))}
       </Stack>
       {reading && (

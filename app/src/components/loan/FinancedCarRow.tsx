@@ -4,27 +4,26 @@ import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../i18n';
 import { imageSource } from '../../services/imageSources';
-import { radius } from '../../theme';
 import { carTitle, factLine } from '../../utils/cars';
-import { Photo, Row, Stack, Text } from '../ui';
+import { CarRow } from '../catalog/CarRow';
+import { Photo } from '../ui';
 
 /** The car as the application recorded it, which may outlive its listing. */
 export function FinancedCarRow({ car, children }: { car: FinancedCar; children?: ReactNode }) {
   const format = useFormat();
   return (
-    <Row gap="md">
-      <Photo source={imageSource(car.picture, 'thumb')} label="" style={styles.picture} />
-      <Stack grow gap="xs">
-        <Text variant="strong">{carTitle(car)}</Text>
-        <Text variant="small" color="secondary">
-          {factLine(car.year, format.rub(car.priceRub))}
-        </Text>
-        {children}
-      </Stack>
-    </Row>
+    <CarRow
+      photo={
+        <Photo
+          source={imageSource(car.picture, 'thumb')}
+          label=""
+          style={StyleSheet.absoluteFill}
+        />
+      }
+      title={carTitle(car)}
+      facts={factLine(car.year, format.rub(car.priceRub))}
+    >
+      {children}
+    </CarRow>
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { width: 96, height: 64, borderRadius: radius.field },
-});

@@ -10,6 +10,7 @@ import { fieldsOf } from '../../hooks/write';
 import { useFormat, useT } from '../../i18n';
 import { failedWith } from '../../services/failure';
 import type { DraftAnswers } from '../../services/loanDraft';
+import { useLargeText } from '../../theme';
 import type { TypedTerms } from '../../utils/loans';
 import { WriteError } from '../shell/WriteError';
 import { Button, Card, Divider, LabelValue, ListRow, RowGroup, Screen, Section } from '../ui';
@@ -29,6 +30,7 @@ interface AnswersProps {
 function Answers({ loan, draft, consentTexts }: AnswersProps) {
   const t = useT();
   const format = useFormat();
+  const largeText = useLargeText();
   const scroll = useRef<ScrollView>(null);
   const form = useApplicationForm(loan, draft);
   const { control } = form;
@@ -63,11 +65,13 @@ function Answers({ loan, draft, consentTexts }: AnswersProps) {
   const footer = (
     <>
       <WriteError write={submit} onRetry={send} />
-      <LabelValue
-        strong
-        label={t('loan.form.estimate')}
-        value={monthlyRub === undefined ? '—' : format.rub(monthlyRub)}
-      />
+      {!largeText && (
+        <LabelValue
+          strong
+          label={t('loan.form.estimate')}
+          value={monthlyRub === undefined ? '—' : format.rub(monthlyRub)}
+        />
+      )}
       <Button large label={t('loan.form.action')} busy={submit.isPending} onPress={send} />
     </>
   );

@@ -6,24 +6,22 @@ import type {
 import { displayPhone } from '@car-marketplace/contract/phone';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { type ScrollView, useWindowDimensions } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { useUser } from '../../context/session';
 import { useCar } from '../../hooks/catalog';
 import { useHistoryChanges, useSelectOffer } from '../../hooks/loans';
 import { useFormat, useT } from '../../i18n';
+import { useLargeText } from '../../theme';
+import { carTitle, factLine } from '../../utils/cars';
 import { selectedOffer } from '../../utils/loans';
-import { Button, Card, Checkbox, Screen, Text } from '../ui';
+import { Button, Checkbox, Screen, Text } from '../ui';
 import { BrowseButton } from './BrowseButton';
-import { FinancedCarRow } from './FinancedCarRow';
 import { LoanDocuments } from './LoanDocuments';
 import { LoanFigures } from './LoanFigures';
 import { SigningCode } from './SigningCode';
 import { SigningNotices } from './SigningNotices';
 import { StepHeading } from './StepHeading';
-
-/** With text this large, a pinned code field and a keyboard would leave no room for the terms. */
-const UNPINNED_FONT_SCALE = 1.5;
 
 interface ContractProps {
   loan: LoanApplication;
@@ -35,7 +33,8 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
-  const pinned = useWindowDimensions().fontScale < UNPINNED_FONT_SCALE;
+  // With large text, a pinned code field and a keyboard would leave no room for the terms.
+  const pinned = !useLargeText();
   const scroll = useRef<ScrollView>(null);
   const [warningAccepted, setWarningAccepted] = useState(false);
   const changes = useHistoryChanges(loan.id, contract.sha256).data ?? [];
@@ -93,9 +92,9 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
         historyChanges={historyChanged ? changes : null}
         carBlocked={carBlocked}
       />
-      <Card>
-        <FinancedCarRow car={loan.car} />
-      </Card>
+      <Text variant="strong">
+        {factLine(carTitle(loan.car), loan.car.year, format.rub(loan.car.priceRub))}
+      </Text>
       <LoanFigures loan={loan} offer={offer} />
       <LoanDocuments loan={loan} contract={contract} />
       {!pinned && footer}

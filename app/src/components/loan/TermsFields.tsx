@@ -8,6 +8,7 @@ import type { Ref } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { useFormat, useT } from '../../i18n';
+import { useLargeText } from '../../theme';
 import { isDownPayment, isTerm, percentOf, sliderStep, type TypedTerms } from '../../utils/loans';
 import { AmountField, Slider, Stack } from '../ui';
 
@@ -25,6 +26,7 @@ interface TermsFieldsProps {
 export function TermsFields({ priceRub, terms, onChange, inputs }: TermsFieldsProps) {
   const t = useT();
   const format = useFormat();
+  const largeText = useLargeText();
   const { downPaymentRub, termMonths } = terms;
   const mostDownRub = maxDownPaymentRub(priceRub);
   const downRub = downPaymentRub || 0;
@@ -45,7 +47,7 @@ export function TermsFields({ priceRub, terms, onChange, inputs }: TermsFieldsPr
         <AmountField
           ref={inputs?.downPaymentRub}
           label={t('loan.terms.downPayment')}
-          suffix={downFits ? `₽ · ${share}` : '₽'}
+          suffix={downFits && !largeText ? `₽ · ${share}` : '₽'}
           value={downPaymentRub}
           error={downFits ? undefined : downLimits}
           onChange={setDown}

@@ -58,9 +58,7 @@ export function CodeField(props: CodeFieldProps) {
                 focused && cell === Math.min(value.length, CODE_LENGTH - 1) && fieldStyles.focused,
               ]}
             >
-              <Text variant="title" maxFontSizeMultiplier={1.5}>
-                {value[cell]}
-              </Text>
+              <Text variant="title">{value[cell]}</Text>
             </View>
           ))}
         </View>

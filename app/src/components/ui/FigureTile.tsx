@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '../../theme';
+import { textRoom, type Tone } from '../../theme';
 import { Card } from './Card';
 import { IconDisc, type IconName } from './Icon';
 import { Text } from './Text';
@@ -28,4 +28,6 @@ export function FigureTile({ label, value, icon, tone, onPress }: FigureTileProp
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: '40%', alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%', minWidth: textRoom(120), alignSelf: 'stretch' },
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, size, space, type Tone } from '../../theme';
+import { type ColorName, size, space, type Tone, useLargeText } from '../../theme';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -20,9 +20,10 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: ListRowProps) {
+  const largeText = useLargeText();
   const content = (
     <>
-      {icon ? <IconDisc name={icon} tone={tone} /> : leading}
+      {icon ? !largeText && <IconDisc name={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
         <Text variant="strong" color={tone === 'error' && onPress ? 'error' : 'text'}>
           {title}
@@ -55,15 +56,21 @@ interface LabelValueProps {
 }
 
 export function LabelValue({ label, value, strong, color }: LabelValueProps) {
+  const stacked = useLargeText();
+  const Frame = stacked ? View : Row;
   return (
-    <Row accessible spread top gap="lg">
-      <Text variant="small" color="secondary" style={styles.label}>
+    <Frame accessible>
+      <Text variant="small" color="secondary" style={!stacked && styles.label}>
         {label}
       </Text>
-      <Text variant={strong ? 'subheading' : 'label'} color={color} style={styles.value}>
+      <Text
+        variant={strong ? 'subheading' : 'label'}
+        color={color}
+        style={!stacked && styles.value}
+      >
         {value}
       </Text>
-    </Row>
+    </Frame>
   );
 }
 
@@ -76,6 +83,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   texts: { flex: 1 },
-  label: { flex: 1, alignSelf: 'center' },
+  label: { flex: 1, marginRight: space.sm },
   value: { maxWidth: '60%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -47,8 +47,8 @@ export function Screen(props: ScreenProps) {
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
         {title !== undefined && (
-          <Row style={[styles.header, { marginTop: insets.top }]}>
-            <Text role="heading" aria-level={1} variant="display" style={styles.fill}>
+          <Row spread wrap style={[styles.header, { marginTop: insets.top }]}>
+            <Text role="heading" aria-level={1} variant="display" style={styles.title}>
               {title}
             </Text>
             {action}
@@ -104,6 +104,7 @@ const useStyles = themed(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   header: { minHeight: 56, paddingHorizontal: space.gutter, paddingTop: space.md },
+  title: { flexShrink: 1 },
   scrolled: { flexGrow: 1 },
   padded: { gap: space.lg, padding: space.gutter },
   bar: {

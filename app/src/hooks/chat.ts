@@ -13,6 +13,7 @@ import { chat, chatDesk } from '../services/chat';
 import { chatKeys, takeInMessage } from '../services/chatCache';
 import { keptOffline } from '../services/offlineCache';
 import { MAX_UNSENT, outbox, type Unsent, unsent } from '../services/outbox';
+import { allItems, byCursor } from './paging';
 import { useSocketEvent } from './socket';
 import { useWrite, type WriteOptions } from './write';
 
@@ -43,9 +44,8 @@ export function useMessages(threadId: string | undefined, asExpert: boolean) {
       outbox.remove(page.items);
       return page;
     },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    ...byCursor,
+    select: allItems,
   });
 }
 
@@ -116,9 +116,8 @@ export function useChatQueue(status: ThreadStatus) {
   return useInfiniteQuery({
     queryKey: [...chatKeys.desk, 'queue', status],
     queryFn: ({ pageParam }) => chatDesk.queue(status, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    ...byCursor,
+    select: allItems,
   });
 }
 

@@ -9,6 +9,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { keptOffline } from '../services/offlineCache';
 import { sellDesk, selling } from '../services/selling';
 import { allOwnerKeys, ownerKeys } from './ownerKeys';
+import { allItems, byCursor } from './paging';
 import { useWrite, type WriteOptions } from './write';
 
 const refreshes = allOwnerKeys;
@@ -18,7 +19,11 @@ export function useSellRequests() {
 }
 
 export function useSellRequest(id: string) {
-  return useQuery({ queryKey: [...ownerKeys.sellRequests, id], queryFn: () => selling.read(id) });
+  return useQuery({
+    ...keptOffline,
+    queryKey: [...ownerKeys.sellRequests, id],
+    queryFn: () => selling.read(id),
+  });
 }
 
 export function useValueCar(options: WriteOptions<SellRequest>) {
@@ -37,9 +42,8 @@ export function useSellQueue(status: SellStatus) {
   return useInfiniteQuery({
     queryKey: [...ownerKeys.sellRequests, 'queue', status],
     queryFn: ({ pageParam }) => sellDesk.queue(status, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    ...byCursor,
+    select: allItems,
   });
 }
 

@@ -3,14 +3,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Row, Text } from '../components/ui';
 import { useT } from '../i18n';
-import { space, themed } from '../theme';
+import { space, textRoom, themed } from '../theme';
 
 export function Header({ navigation, options }: NativeStackHeaderProps) {
   const t = useT();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <Row gap="xs" style={[styles.header, { paddingTop: top + space.xs }]}>
+    <Row wrap gap="xs" style={[styles.header, { paddingTop: top + space.xs }]}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
       <Text role="heading" variant="subheading" numberOfLines={2} style={styles.title}>
         {options.title}
@@ -27,5 +27,6 @@ const useStyles = themed(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  title: { flex: 1 },
+  // With large text, a button beside the title moves under it.
+  title: { flex: 1, minWidth: textRoom(80) },
 }));

@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 
+import { OwnRecords } from '../components/shell/OwnRecords';
 import { useUser } from '../context/session';
 import { toast } from '../context/toasts';
 import { useT } from '../i18n';
@@ -75,6 +76,7 @@ export function Routes() {
         ))}
       </RootStack.Navigator>
       {isReady && <Pushes navigation={navigation} />}
+      {isReady && user && <OwnRecords key={user.id} />}
     </NavigationContainer>
   );
 }

@@ -1,17 +1,13 @@
 import { type Message, threadAddress } from '@car-marketplace/contract/chat/records';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nanoid } from 'nanoid/non-secure';
 import { z } from 'zod';
 
-import { parseJson } from '../utils/json';
 import { createStore } from '../utils/store';
 import { chat } from './chat';
+import { keepForUser } from './keepForUser';
 import { uploadPhoto } from './photos';
-import { currentUserId, onUserChange } from './session';
 
 export const MAX_UNSENT = 50;
-
-const STORAGE_KEY = 'chat-outbox';
 
 const keptMessage = z.object({
   clientId: z.string(),
@@ -22,7 +18,6 @@ const keptMessage = z.object({
   /** Set once the photo is uploaded, so that a retry does not upload it again. */
   imageUrl: z.string().optional(),
 });
-const keptOutbox = z.object({ userId: z.string(), messages: z.array(keptMessage) });
 
 /** A message that the server has not confirmed. After a restart it has neither of the two marks. */
 export type Unsent = z.infer<typeof keptMessage> & { isSending?: boolean; error?: unknown };
@@ -81,20 +76,5 @@ export const outbox = {
   },
 };
 
-function save(): void {
-  const kept = keptOutbox.safeParse({ userId: currentUserId(), messages: unsent.get() }).data;
-  const saving = kept?.messages.length
-    ? AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(kept))
-    : AsyncStorage.removeItem(STORAGE_KEY);
-  // Where storage fails, the messages still last until the app closes.
-  saving.catch(() => undefined);
-}
-
-/** Restores the user's unsent messages and keeps the device's copy, until they sign out. */
-export async function keepOutbox(): Promise<() => void> {
-  const json = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
-  const kept = keptOutbox.safeParse(parseJson(json ?? '')).data;
-  const stops = [unsent.subscribe(save), onUserChange(() => unsent.set([]))];
-  unsent.set(kept && kept.userId === currentUserId() ? kept.messages : []);
-  return () => stops.forEach(stop => stop());
-}
+export const keepOutbox = () =>
+  keepForUser(unsent, { key: 'chat-outbox', schema: z.array(keptMessage), empty: [] });

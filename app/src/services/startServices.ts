@@ -11,6 +11,7 @@ import { maintainOfflineCache, restoreOfflineCache } from './offlineCache';
 import { keepOutbox } from './outbox';
 import { currentUserId, onUserChange, restoreSession } from './session';
 import { socket } from './socket';
+import { valuationDraft } from './valuationDraft';
 
 /** Reads all that the first screen needs from the device, and returns a way to stop. */
 export async function startServices(queryClient: QueryClient): Promise<() => void> {
@@ -24,7 +25,7 @@ export async function startServices(queryClient: QueryClient): Promise<() => voi
   const stops = [
     stopWatching,
     maintainOfflineCache(queryClient),
-    await keepOutbox(),
+    ...(await Promise.all([keepOutbox(), valuationDraft.keep()])),
     followChat(queryClient),
     socket.keepOpen(),
     onUserChange(() => files.discardOpened()),

@@ -26,6 +26,18 @@ it('sends the current location, warns that it is rough, and can leave the car ou
   expect(await stored()).toMatchObject([{ lat: 55.79, lng: 49.11, carId: null }]);
 });
 
+it('keeps the chosen car when "another car" is ticked and unticked', async () => {
+  const driver = await server.newUser();
+  await driver.post('/garage', RIO);
+  await driver.post('/garage', { ...RIO, model: 'Ceed' });
+  await openApp({ as: driver, path: 'road/tow' });
+  await press(/^Car: Kia Ceed/);
+  await press('Kia Rio, 2019', 'radio');
+  await press('It is another car', 'checkbox');
+  await press('It is another car', 'checkbox');
+  expect(await screen.findByRole('button', { name: /^Car: Kia Rio/ })).toBeVisible();
+});
+
 it('keeps a pin that the user placed before the location arrived', async () => {
   let arrive;
   ask.mockImplementationOnce(found => (arrive = found));

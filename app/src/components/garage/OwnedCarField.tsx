@@ -1,6 +1,6 @@
 import { carWithYear } from '@car-marketplace/contract/garage/records';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useOwnedCars } from '../../hooks/garage';
 import { useT } from '../../i18n';
@@ -22,8 +22,11 @@ export function OwnedCarField({ value, onChange, error }: OwnedCarFieldProps) {
   const cars = useOwnedCars();
   const newestId = cars.data?.[0]?.id;
   const pick = useEffectEvent(onChange);
+  // A field that comes back into view keeps the choice that was made in it.
+  const lastOfferedId = useRef(value ? newestId : undefined);
   useEffect(() => {
-    if (newestId) pick(newestId);
+    if (newestId && newestId !== lastOfferedId.current) pick(newestId);
+    lastOfferedId.current = newestId;
   }, [newestId]);
 
   const label = t('garage.car');

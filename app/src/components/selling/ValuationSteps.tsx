@@ -1,14 +1,12 @@
 import { carWithYear, type OwnedCar } from '@car-marketplace/contract/garage/records';
-import {
-  CONDITIONS,
-  MAX_VALUATION_PHOTOS,
-  type questionnaire,
-} from '@car-marketplace/contract/selling/records';
+import { CONDITIONS, MAX_VALUATION_PHOTOS } from '@car-marketplace/contract/selling/records';
+import { useEffect } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import type { z } from 'zod';
 
 import { useOwnedCars } from '../../hooks/garage';
+import type { ValuationValues } from '../../hooks/valuationForm';
 import { useFieldErrorText, useT } from '../../i18n';
+import { BLANK_DRAFT } from '../../services/valuationDraft';
 import { factLine } from '../../utils/cars';
 import {
   MakeAndModelFields,
@@ -20,22 +18,17 @@ import {
 import { PhotosField } from '../photos/PhotosField';
 import { FormAmount, FormChoice, Select } from '../ui';
 
-type Draft = z.input<typeof questionnaire>;
-
-export const BLANK_DRAFT = {
-  make: '',
-  model: '',
-  trim: '',
-  vin: '',
-  photos: [],
-  ownedCarId: null,
-};
-
 export function CarStep() {
   const t = useT();
-  const { control, reset } = useFormContext<Draft>();
-  const owned = useOwnedCars().data ?? [];
+  const { control, reset, setValue } = useFormContext<ValuationValues>();
+  const { data: owned = [], isSuccess } = useOwnedCars();
   const ownedCarId = useWatch({ control, name: 'ownedCarId' });
+
+  // The draft may outlive the car that it started from, and then its answers stand alone.
+  const isGone = isSuccess && !!ownedCarId && !owned.some(car => car.id === ownedCarId);
+  useEffect(() => {
+    if (isGone) setValue('ownedCarId', null);
+  }, [isGone, setValue]);
 
   function startFrom(car: OwnedCar | undefined) {
     if (car?.id === (ownedCarId ?? undefined)) return;
@@ -56,15 +49,15 @@ export function CarStep() {
         />
       )}
       {!ownedCarId && <MakeAndModelFields />}
-      {!ownedCarId && <YearField />}
       <TrimField />
+      {!ownedCarId && <YearField />}
     </>
   );
 }
 
 export function WearStep() {
   const t = useT();
-  const { control } = useFormContext<Draft>();
+  const { control } = useFormContext<ValuationValues>();
   const condition = useWatch({ control, name: 'condition' });
   const grade = CONDITIONS.find(value => value === condition);
   return (
@@ -93,7 +86,7 @@ export function WearStep() {
 
 export function PhotosStep({ onPendingChange }: { onPendingChange: (pending: boolean) => void }) {
   const t = useT();
-  const { field, fieldState } = useController<Draft, 'photos'>({ name: 'photos' });
+  const { field, fieldState } = useController<ValuationValues, 'photos'>({ name: 'photos' });
   const error = useFieldErrorText()(fieldState.error?.message);
   return (
     <>

@@ -19,9 +19,7 @@ import {
   FormSwitch,
   FormText,
   Loaded,
-  Row,
   Section,
-  Stack,
 } from '../ui';
 
 interface FieldsProps {
@@ -46,25 +44,19 @@ export function CarFields({ control, car }: FieldsProps) {
             autoCorrect={false}
           />
         ))}
-        <Row top gap="md">
-          <Stack grow>
-            <FormAmount
-              control={control}
-              name="year"
-              label={t('catalog.field.year')}
-              grouped={false}
-              maxLength={4}
-            />
-          </Stack>
-          <Stack grow>
-            <FormAmount
-              control={control}
-              name="mileageKm"
-              label={t('catalog.field.mileage')}
-              suffix={t('common.units.km')}
-            />
-          </Stack>
-        </Row>
+        <FormAmount
+          control={control}
+          name="year"
+          label={t('catalog.field.year')}
+          grouped={false}
+          maxLength={4}
+        />
+        <FormAmount
+          control={control}
+          name="mileageKm"
+          label={t('catalog.field.mileage')}
+          suffix={t('common.units.km')}
+        />
         <FormText
           control={control}
           name="vin"

@@ -1,7 +1,7 @@
 export const auth = {
   title: 'Sign in',
   heading: 'Sign in',
-  phoneTitle: 'Your phone number',
+  phoneTitle: 'Sign in to continue',
   phoneHint: 'We will text you a code. If you are new here, that also creates your account.',
   phone: 'Phone number',
   getCode: 'Get code',

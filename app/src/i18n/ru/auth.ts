@@ -4,7 +4,7 @@ import type { Russian } from '../translation';
 export const auth: Russian<typeof english> = {
   title: 'Войти',
   heading: 'Вход',
-  phoneTitle: 'Ваш номер телефона',
+  phoneTitle: 'Войдите, чтобы продолжить',
   phoneHint: 'Пришлём код в СМС. Если вы здесь впервые, создадим аккаунт.',
   phone: 'Номер телефона',
   getCode: 'Получить код',

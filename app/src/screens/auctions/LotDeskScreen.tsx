@@ -8,19 +8,17 @@ export function LotDeskScreen({ navigation }: ScreenProps<'LotDesk'>) {
   const t = useT();
   const lots = useDeskLots();
   const footer = (
-    <>
-      <Text variant="small" color="secondary" centered>
-        {t('auctions.desk.howToOpen')}
-      </Text>
-      <Button
-        large
-        label={t('auctions.desk.chooseCar')}
-        onPress={() => navigation.navigate('Stock')}
-      />
-    </>
+    <Button
+      large
+      label={t('auctions.desk.chooseCar')}
+      onPress={() => navigation.navigate('Stock')}
+    />
   );
   return (
     <Screen onRefresh={lots.refetch} footer={footer}>
+      <Text variant="small" color="secondary">
+        {t('auctions.desk.howToOpen')}
+      </Text>
       <Loaded query={lots}>
         {items =>
           items.length === 0 ? (

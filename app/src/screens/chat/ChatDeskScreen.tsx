@@ -1,10 +1,11 @@
 import { THREAD_STATUSES, type ThreadStatus } from '@car-marketplace/contract/chat/records';
 import { displayPhone } from '@car-marketplace/contract/phone';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ThreadCard } from '../../components/chat/ThreadCard';
-import { ChipGroup, EmptyState, PagedList, Screen } from '../../components/ui';
+import { QueuePicker } from '../../components/staff/QueuePicker';
+import { EmptyState, PagedList, Screen } from '../../components/ui';
 import { useChatQueue } from '../../hooks/chat';
 import { useT } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -24,15 +25,12 @@ export function ChatDeskScreen({ navigation }: ScreenProps<'ChatDesk'>) {
   );
   return (
     <Screen scroll={false} padded={false}>
-      <View style={styles.queues}>
-        <ChipGroup
-          scroll
-          label={t('chat.desk.title')}
-          options={options}
-          value={status}
-          onChange={setStatus}
-        />
-      </View>
+      <QueuePicker
+        label={t('chat.desk.title')}
+        options={options}
+        value={status}
+        onChange={setStatus}
+      />
       <PagedList
         query={queue}
         items={queue.data}
@@ -52,6 +50,5 @@ export function ChatDeskScreen({ navigation }: ScreenProps<'ChatDesk'>) {
 }
 
 const styles = StyleSheet.create({
-  queues: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
   thread: { marginBottom: space.md },
 });

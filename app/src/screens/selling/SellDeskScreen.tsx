@@ -1,9 +1,10 @@
 import { displayPhone } from '@car-marketplace/contract/phone';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SaleHeading } from '../../components/selling/SaleHeading';
-import { Card, ChipGroup, EmptyState, PagedList, Screen, Text } from '../../components/ui';
+import { QueuePicker } from '../../components/staff/QueuePicker';
+import { Card, EmptyState, PagedList, Screen, Text } from '../../components/ui';
 import { useSellQueue } from '../../hooks/selling';
 import { useT } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -18,15 +19,12 @@ export function SellDeskScreen({ navigation }: ScreenProps<'SellDesk'>) {
   const queue = useSellQueue(status);
   return (
     <Screen scroll={false} padded={false}>
-      <View style={styles.filter}>
-        <ChipGroup
-          scroll
-          label={t('selling.desk.title')}
-          options={QUEUES.map(value => ({ value, label: t(`selling.statuses.${value}`) }))}
-          value={status}
-          onChange={setStatus}
-        />
-      </View>
+      <QueuePicker
+        label={t('selling.desk.title')}
+        options={QUEUES.map(value => ({ value, label: t(`selling.statuses.${value}`) }))}
+        value={status}
+        onChange={setStatus}
+      />
       <PagedList
         query={queue}
         items={queue.data}
@@ -54,6 +52,5 @@ export function SellDeskScreen({ navigation }: ScreenProps<'SellDesk'>) {
 }
 
 const styles = StyleSheet.create({
-  filter: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
   card: { marginBottom: space.md },
 });

@@ -1,19 +1,15 @@
-import { questionnaire } from '@car-marketplace/contract/selling/records';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { type FieldErrors, FormProvider, useForm } from 'react-hook-form';
+import { type FieldErrors, FormProvider } from 'react-hook-form';
 
-import {
-  BLANK_DRAFT,
-  CarStep,
-  PhotosStep,
-  WearStep,
-} from '../../components/selling/ValuationSteps';
+import { CarStep, PhotosStep, WearStep } from '../../components/selling/ValuationSteps';
 import { WriteError } from '../../components/shell/WriteError';
 import { Button, Buttons, Card, Screen, Stack, StepProgress, Text } from '../../components/ui';
+import { useBackButton } from '../../hooks/backButton';
 import { useValueCar } from '../../hooks/selling';
+import { useValuationForm } from '../../hooks/valuationForm';
 import { useT } from '../../i18n';
 import type { TabProps } from '../../navigation/types';
+import { valuationDraft } from '../../services/valuationDraft';
 
 const STEPS = [
   { name: 'car', fields: ['make', 'model', 'trim', 'year'] },
@@ -21,7 +17,6 @@ const STEPS = [
   { name: 'photos', fields: ['vin', 'photos'] },
 ] as const;
 
-/** A tab stays mounted, so the draft survives a look at another one. */
 export function ValuationScreen({ navigation }: TabProps<'Sell'>) {
   const [draftNumber, setDraftNumber] = useState(0);
   return (
@@ -30,6 +25,7 @@ export function ValuationScreen({ navigation }: TabProps<'Sell'>) {
       onMyCars={() => navigation.navigate('SellRequests')}
       onValued={requestId => {
         navigation.navigate('SellRequest', { requestId });
+        valuationDraft.discard();
         setDraftNumber(draftNumber + 1);
       }}
     />
@@ -47,8 +43,13 @@ function Questionnaire({ onMyCars, onValued }: QuestionnaireProps) {
   const [uploading, setUploading] = useState(false);
   const step = STEPS[position] ?? STEPS[0];
   const isLast = position === STEPS.length - 1;
-  const form = useForm({ resolver: zodResolver(questionnaire), defaultValues: { ...BLANK_DRAFT } });
+  const form = useValuationForm();
   const value = useValueCar({ inline: true, onSuccess: request => onValued(request.id) });
+
+  function goBack() {
+    if (!uploading) setPosition(position - 1);
+  }
+  useBackButton(position > 0, goBack);
 
   function advance(errors: FieldErrors = {}) {
     if (isLast || step.fields.some(field => field in errors)) return;
@@ -81,7 +82,7 @@ function Questionnaire({ onMyCars, onValued }: QuestionnaireProps) {
                 variant="neutral"
                 label={t('common.back')}
                 disabled={uploading}
-                onPress={() => setPosition(position - 1)}
+                onPress={goBack}
               />
             )}
             <Button

@@ -75,7 +75,7 @@ test('search understands Russian, and an empty result offers a reset', async ({
   await expect(page.getByText(`${(await server.guest.get('/cars')).total} cars`)).toBeVisible();
 });
 
-test('scrolling loads further pages of light cards, and a failed page can be retried', async ({
+test('scrolling loads pages of light cards, retries a failed one, and keeps its place', async ({
   openApp,
   server,
 }) => {
@@ -95,9 +95,12 @@ test('scrolling loads further pages of light cards, and a failed page can be ret
   const retry = page.getByRole('button', { name: 'Retry' });
   await scrollUntil(retry);
   await retry.click();
-  await scrollUntil(
-    cardsOf(page)
-      .filter({ hasText: roubles(items[44].priceRub) })
-      .first(),
-  );
+  const farCard = cardsOf(page)
+    .filter({ hasText: roubles(items[44].priceRub) })
+    .first();
+  await scrollUntil(farCard);
+
+  await farCard.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(farCard).toBeInViewport();
 });

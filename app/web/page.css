@@ -25,6 +25,12 @@ body {
   background: light-dark(#f8fafc, #0f172a);
 }
 
+/* A covered screen keeps its size, as on a phone. At zero, a list would lose its place. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 * {
   scrollbar-width: thin;
   /* Anchored to its footer, a list would leap over every page that it loads. */

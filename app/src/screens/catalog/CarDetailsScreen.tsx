@@ -1,5 +1,5 @@
 import type { Car } from '@car-marketplace/contract/catalog/records';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -72,15 +72,21 @@ export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'
 
 function Details({ car, calculator }: { car: Car; calculator: ReactNode }) {
   const styles = useStyles();
+  // What lies below the fold does not hold up the first paint.
+  const hasPainted = useDeferredValue(true, false);
   return (
     <>
       <CarGallery car={car} />
       <Stack gap="xxl" style={styles.sections}>
         <CarHeadline car={car} />
         <HistoryBlock carId={car.id} />
-        {calculator}
-        <CarSpecs car={car} />
-        <DealershipSection dealershipId={car.dealershipId} />
+        {hasPainted && (
+          <>
+            {calculator}
+            <CarSpecs car={car} />
+            <DealershipSection dealershipId={car.dealershipId} />
+          </>
+        )}
       </Stack>
     </>
   );

@@ -3,6 +3,7 @@ import { asc, gt, sql } from 'drizzle-orm';
 import { UNCHECKED } from '../history/digest';
 import { loadDigests } from '../history/reading';
 import { prepared } from '../platform/database/prepared';
+import { isAnyOf } from '../platform/database/queries';
 import type { Queryable } from '../platform/database/types';
 import type { Listing } from './listing';
 import { cars, type CarRow } from './tables';
@@ -16,7 +17,7 @@ const carsById = prepared('cars_by_id', db =>
   db
     .select()
     .from(cars)
-    .where(sql`${cars.id} = any(${sql.placeholder('ids')})`),
+    .where(isAnyOf(cars.id, sql.placeholder('ids'))),
 );
 
 export async function loadCars(db: Queryable, ids: readonly string[]): Promise<StoredCar[]> {

@@ -3,7 +3,7 @@ import type { VinReport } from '@car-marketplace/contract/history/records';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import { prepared } from '../platform/database/prepared';
-import { lockName } from '../platform/database/queries';
+import { isAnyOf, lockName } from '../platform/database/queries';
 import type { Queryable, Transaction } from '../platform/database/types';
 import type { HistoryDigest } from './digest';
 import { buildReport, type Listing } from './report';
@@ -26,7 +26,7 @@ const digestsOfVins = prepared('digests_of_vins', db =>
   db
     .select()
     .from(historyDigests)
-    .where(sql`${historyDigests.vin} = any(${sql.placeholder('vins')})`),
+    .where(isAnyOf(historyDigests.vin, sql.placeholder('vins'))),
 );
 
 export async function loadChecks(db: Queryable, vin: string): Promise<HistoryCheck[]> {

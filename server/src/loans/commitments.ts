@@ -3,6 +3,7 @@ import { and, eq, inArray, or, sql } from 'drizzle-orm';
 
 import type { VerifiedPerson } from '../identity/person';
 import { prepared } from '../platform/database/prepared';
+import { isAnyOf } from '../platform/database/queries';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
 import type { Step } from './steps';
@@ -10,7 +11,7 @@ import { type Loan, loans } from './tables';
 
 const PERSON = 'borrower';
 
-export interface Commitments {
+interface Commitments {
   /** Monthly payments on the loans signed here that are still running. */
   monthlyRub: number;
   awaitsHandover: boolean;
@@ -28,7 +29,7 @@ const signedLoans = prepared('signed_loans_of_person', db =>
       and(
         or(
           eq(loans.userId, sql.placeholder('userId')),
-          sql`${loans.personHash} = any(${sql.placeholder('personHashes')})`,
+          isAnyOf(loans.personHash, sql.placeholder('personHashes')),
         ),
         inArray(loans.handoverStatus, ['pending', 'completed']),
       ),

@@ -6,6 +6,7 @@ import { accountErased } from '../auth/events';
 import { carsChanged } from '../catalog/events';
 import { lockCar } from '../catalog/holds';
 import { prepared } from '../platform/database/prepared';
+import { isAnyOf } from '../platform/database/queries';
 import type { Transaction } from '../platform/database/types';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
@@ -34,7 +35,7 @@ const openLoansOfCars = prepared('lock_open_loans_of_cars', db =>
   db
     .select()
     .from(loans)
-    .where(and(IS_OPEN, sql`${loans.carId} = any(${sql.placeholder('carIds')})`))
+    .where(and(IS_OPEN, isAnyOf(loans.carId, sql.placeholder('carIds'))))
     .for('no key update'),
 );
 

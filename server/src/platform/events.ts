@@ -1,8 +1,9 @@
+import { isDeadlock } from './database/queries';
 import type { Database, Transaction } from './database/types';
 import type { Logger } from './log';
 
 /** How a lower feature tells higher ones. The payload travels as JSON: ids, never personal data. */
-export interface DomainEvent<Payload> {
+interface DomainEvent<Payload> {
   name: string;
   /** Never set; it carries the type. */
   payload?: Payload;
@@ -17,6 +18,7 @@ type Reaction = (tx: Transaction, payload: never) => Promise<void>;
 type Listener = (payload: never) => Promise<void> | void;
 
 const GAP = 'events.gap';
+const DEADLOCK_RETRIES = 2;
 
 export class Events {
   private readonly reactions = new Map<string, Reaction[]>();
@@ -50,7 +52,25 @@ export class Events {
     for (const react of this.reactions.get(event.name) ?? []) await react(tx, payload as never);
   }
 
-  async transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
+  /**
+   * Features react inside each other's steps, so no one lock order covers every pair: an import
+   * meets a user's records car by car, and an erasure meets them table by table. The loser of such
+   * a deadlock has been rolled back whole, and runs again.
+   */
+  async transaction<T>(
+    work: (tx: Transaction) => Promise<T>,
+    retries = DEADLOCK_RETRIES,
+  ): Promise<T> {
+    try {
+      return await this.transactOnce(work);
+    } catch (error) {
+      if (retries === 0 || !isDeadlock(error)) throw error;
+      this.log.warn('A step lost a deadlock, and runs again');
+      return this.transaction(work, retries - 1);
+    }
+  }
+
+  private async transactOnce<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
     const published: Published[] = [];
     let mayHaveCommitted = false;
     const result = await this.database.db

@@ -16,7 +16,7 @@ export interface SmsGateway {
 }
 
 /** What differs between the demo and production. */
-export interface Edges {
+interface Edges {
   config: Config;
   database: Database;
   clock: Clock;
@@ -31,7 +31,7 @@ export interface Platform extends Omit<Edges, 'database'> {
   db: Queryable;
   events: Events;
   sweeps: Sweeps;
-  /** One step. Its events are delivered if it commits. */
+  /** One step. Its events are delivered if it commits. After a deadlock, `work` runs again. */
   transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
 }
 

@@ -5,7 +5,7 @@ import { and, eq, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Catalog } from '../catalog/catalog';
 import { notify, type OutgoingPush } from '../notifications/notify';
-import { inBatches } from '../platform/database/queries';
+import { inBatches, isAnyOf } from '../platform/database/queries';
 import type { Transaction } from '../platform/database/types';
 import type { Platform } from '../platform/platform';
 import { arrivalsAfter, LATEST_ARRIVAL, type Arrival } from './arrivals';
@@ -14,7 +14,7 @@ import { savedSearches, type SearchRow } from './tables';
 /** Small enough that requests are answered between two batches. */
 const BATCH = 100;
 
-const isAmong = (ids: string[]) => sql`${savedSearches.id} = any(${sql.param(ids)}::uuid[])`;
+const isAmong = (ids: string[]) => isAnyOf(savedSearches.id, ids);
 
 /** A search that was pushed within the hour keeps its place in the log, so no match is lost. */
 function isDue(now: Date, latestArrival: number | SQL) {

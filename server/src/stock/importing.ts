@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { ImportReport } from '@car-marketplace/contract/stock/records';
-import { or, sql } from 'drizzle-orm';
+import { or } from 'drizzle-orm';
 
 import { saveCars } from '../catalog/bulk';
 import { carsChanged, carsPublished } from '../catalog/events';
@@ -10,7 +10,7 @@ import { isFree } from '../catalog/holds';
 import type { Speller } from '../catalog/speller';
 import { cars, ONE_CAR_A_VIN, type CarRow } from '../catalog/tables';
 import { readDealership } from '../dealerships/directory';
-import { inBatches, lockName, violatesConstraint } from '../platform/database/queries';
+import { inBatches, isAnyOf, lockName, violatesConstraint } from '../platform/database/queries';
 import type { Transaction } from '../platform/database/types';
 import { defineEvent } from '../platform/events';
 import type { Platform } from '../platform/platform';
@@ -26,7 +26,7 @@ export const importProgressed = defineEvent<{ importId: string; share: number }>
   'stock.progressed',
 );
 
-export interface ImportOptions {
+interface ImportOptions {
   dealershipId: string;
   feed?: string;
   dryRun?: boolean;
@@ -75,11 +75,11 @@ export async function importStock(
 async function plan(tx: Transaction, batch: Batch, destination: Destination): Promise<Change[]> {
   // Two imports of one new car would otherwise both find it missing.
   await lockName(tx, 'stock import');
-  const keys = sql.param(batch.map(([key]) => key));
+  const keys = batch.map(([key]) => key);
   const rows = await tx
     .select()
     .from(cars)
-    .where(or(sql`${cars.vin} = any(${keys})`, sql`${cars.importKey} = any(${keys})`))
+    .where(or(isAnyOf(cars.vin, keys), isAnyOf(cars.importKey, keys)))
     .orderBy(cars.id)
     .for('no key update');
   const known = new Map(

@@ -1,8 +1,9 @@
 import type { ImportReport } from '@car-marketplace/contract/stock/records';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import { carsChanged } from '../catalog/events';
 import { cars } from '../catalog/tables';
+import { isAnyOf } from '../platform/database/queries';
 import type { Queryable } from '../platform/database/types';
 import type { Platform } from '../platform/platform';
 import type { StockFile } from './reading';
@@ -17,7 +18,7 @@ function onSaleIn(dealershipId: string, feed: string) {
   );
 }
 
-export interface Departures extends Pick<ImportReport, 'warnings'> {
+interface Departures extends Pick<ImportReport, 'warnings'> {
   carIds: string[];
 }
 
@@ -50,7 +51,7 @@ export function unlist(platform: Platform, dealershipId: string, feed: string, i
     const unlisted = await tx
       .update(cars)
       .set({ listed: false })
-      .where(and(onSaleIn(dealershipId, feed), sql`${cars.id} = any(${sql.param(ids)})`))
+      .where(and(onSaleIn(dealershipId, feed), isAnyOf(cars.id, ids)))
       .returning({ id: cars.id });
     await platform.events.publish(tx, carsChanged, { carIds: unlisted.map(({ id }) => id) });
     return unlisted.length;

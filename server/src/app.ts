@@ -1,5 +1,6 @@
 import { reportFieldProblems } from '@car-marketplace/contract/validation';
 
+import { leaderOf } from './auctions/lots';
 import { auctionRoutes } from './auctions/routes';
 import { auctionUpkeep } from './auctions/upkeep';
 import { lotsOverSocket } from './auctions/watching';
@@ -18,33 +19,99 @@ import { dealershipRoutes } from './dealerships/routes';
 import { faqRoutes } from './faq/routes';
 import { eraseGaragesWithAccounts, type SpellCar } from './garage/ownedCars';
 import { garageRoutes } from './garage/routes';
+import { historyRoutes } from './history/routes';
 import type { Portal } from './identity/portalClient';
 import { identityRoutes } from './identity/routes';
 import { createIdentitySignIns, identityUpkeep } from './identity/signIn';
-import { pictureRoutes } from './pictures/routes';
-import { historyRoutes } from './history/routes';
 import { cacheActiveProgrammes } from './lenders/programmes';
 import { lenderRoutes } from './lenders/routes';
+import { borrowerOf } from './loans/handover';
 import { loanRoutes } from './loans/routes';
 import { loanUpkeep } from './loans/upkeep';
 import { keepInboxes } from './notifications/inbox';
 import { notificationRoutes } from './notifications/routes';
 import { erasePhotosWithAccounts } from './photos/library';
 import { photoRoutes } from './photos/routes';
+import { pictureRoutes } from './pictures/routes';
 import { Router } from './platform/http/router';
 import { createHttpServer } from './platform/http/server';
 import { serviceRoutes } from './platform/http/serviceRoutes';
 import type { Platform } from './platform/platform';
+import type { Hub } from './realtime/hub';
 import { socketRoute } from './realtime/routes';
 import { openReference } from './reference/reference';
 import { referenceRoutes } from './reference/routes';
-import { searchRoutes } from './searches/routes';
-import { searchUpkeep } from './searches/upkeep';
 import { placeRoutes, towRoutes } from './road/routes';
 import { eraseTowsWithAccounts } from './road/tows';
+import { searchRoutes } from './searches/routes';
+import { searchUpkeep } from './searches/upkeep';
 import { sellingRoutes } from './selling/routes';
 import { sellingUpkeep } from './selling/upkeep';
 import { stockRoutes } from './stock/routes';
+
+/** What the features are built on. */
+interface Shared {
+  platform: Platform;
+  router: Router;
+  hub: Hub;
+  catalog: Catalog;
+}
+
+function wireAccounts({ platform, router, hub }: Shared): void {
+  authRoutes(router, platform);
+  authUpkeep(platform);
+  notificationRoutes(router, platform);
+  keepInboxes(platform, hub);
+}
+
+function wireCars({ platform, router, catalog }: Shared): void {
+  dealershipRoutes(router, platform);
+  catalogRoutes(router, platform, catalog);
+  stockRoutes(router, platform, catalog);
+  pictureRoutes(router);
+  photoRoutes(router, platform);
+  erasePhotosWithAccounts(platform);
+  historyRoutes(router, platform);
+  carHistoryRoutes(router, platform);
+}
+
+function wireLoans({ platform, router, catalog }: Shared, portal: Portal): void {
+  const activeProgrammes = cacheActiveProgrammes(platform);
+  const identitySignIns = createIdentitySignIns(platform, portal);
+  identityRoutes(router, platform, portal);
+  identityUpkeep(platform);
+  lenderRoutes(router, platform, activeProgrammes);
+  loanRoutes(router, platform, { catalog, activeProgrammes, identitySignIns });
+  loanUpkeep(platform);
+}
+
+function wireOwners({ platform, router, catalog }: Shared): void {
+  const spellCar: SpellCar = typed => catalog.speller().spellCar(typed);
+  garageRoutes(router, platform, spellCar);
+  eraseGaragesWithAccounts(platform);
+  sellingRoutes(router, platform, spellCar);
+  sellingUpkeep(platform);
+  bookingRoutes(router, platform);
+  bookingUpkeep(platform, { loan: borrowerOf, win: leaderOf });
+  towRoutes(router, platform);
+  eraseTowsWithAccounts(platform);
+  placeRoutes(router, platform);
+  faqRoutes(router, platform);
+}
+
+function wireChat({ platform, router, hub }: Shared): void {
+  chatRoutes(router, platform);
+  chatOverSocket(platform, hub);
+  eraseThreadsWithAccounts(platform);
+}
+
+function wireAuctionsAndSearches({ platform, router, hub, catalog }: Shared): void {
+  auctionRoutes(router, platform, catalog);
+  lotsOverSocket(platform, hub);
+  auctionUpkeep(platform);
+  searchRoutes(router, platform);
+  searchUpkeep(platform, catalog);
+}
 
 /** Every feature, wired together. The demo and production both run exactly this. */
 export async function buildApp(platform: Platform, portal: Portal): Promise<Router> {
@@ -53,53 +120,18 @@ export async function buildApp(platform: Platform, portal: Portal): Promise<Rout
   const identify = createIdentify(platform);
   const router = new Router(fastify, platform, identify);
   await serviceRoutes(router, platform);
+  referenceRoutes(router, platform, await openReference(platform));
   const hub = await socketRoute(fastify, platform, identify);
-  const reference = await openReference(platform);
-  const catalog = await Catalog.open(platform);
+  const shared = { platform, router, hub, catalog: await Catalog.open(platform) };
 
-  authRoutes(router, platform);
-  authUpkeep(platform);
-  dealershipRoutes(router, platform);
-  referenceRoutes(router, platform, reference);
-  catalogRoutes(router, platform, catalog);
-  stockRoutes(router, platform, catalog);
-  chatRoutes(router, platform);
-  chatOverSocket(platform, hub);
-  // Before photos are erased, so that one which an expert is just sending goes with them.
-  eraseThreadsWithAccounts(platform);
-  photoRoutes(router, platform);
-  erasePhotosWithAccounts(platform);
-  notificationRoutes(router, platform);
-  keepInboxes(platform, hub);
-  historyRoutes(router, platform);
-  carHistoryRoutes(router, platform);
-  pictureRoutes(router);
-  identityRoutes(router, platform, portal);
-  identityUpkeep(platform);
-  const activeProgrammes = cacheActiveProgrammes(platform);
-  lenderRoutes(router, platform, activeProgrammes);
-  const identitySignIns = createIdentitySignIns(platform, portal);
-  loanRoutes(router, platform, { catalog, activeProgrammes, identitySignIns });
-  loanUpkeep(platform);
-
-  const spellCar: SpellCar = typed => catalog.speller().spellCar(typed);
-  garageRoutes(router, platform, spellCar);
-  eraseGaragesWithAccounts(platform);
-  sellingRoutes(router, platform, spellCar);
-  sellingUpkeep(platform);
-  bookingRoutes(router, platform);
-  bookingUpkeep(platform);
-  towRoutes(router, platform);
-  eraseTowsWithAccounts(platform);
-  placeRoutes(router, platform);
-  faqRoutes(router, platform);
-
-  // Last, so that deleting an account locks the user's row after their other records, as loans do.
-  auctionRoutes(router, platform, catalog);
-  lotsOverSocket(platform, hub);
-  auctionUpkeep(platform);
-  searchRoutes(router, platform);
-  searchUpkeep(platform, catalog);
+  // An account is erased in this order: chats before the photos and pushes that they add, and the
+  // user's row, which auctions and searches lock, after the records that other steps lock first.
+  wireChat(shared);
+  wireCars(shared);
+  wireLoans(shared, portal);
+  wireOwners(shared);
+  wireAccounts(shared);
+  wireAuctionsAndSearches(shared);
 
   fastify.addHook('onReady', () => platform.sweeps.start());
   fastify.addHook('onClose', () => platform.sweeps.stop());

@@ -27,6 +27,10 @@ export async function readLot(db: Queryable, lotId: string): Promise<LotRow> {
   return found(lot, 'lot');
 }
 
+export async function leaderOf(db: Queryable, lotId: string): Promise<string | null> {
+  return (await readLot(db, lotId)).leaderId;
+}
+
 export async function lockLot(tx: Transaction, lotId: string): Promise<LotRow> {
   const [lot] = await tx.select().from(lots).where(eq(lots.id, lotId)).for('no key update');
   return found(lot, 'lot');

@@ -4,28 +4,15 @@ import { carWithYear } from '@car-marketplace/contract/garage/records';
 import { isEqual } from 'date-fns';
 import { and, eq, gt } from 'drizzle-orm';
 
-import { cars } from '../catalog/tables';
 import { readDealership } from '../dealerships/directory';
 import { lockGarage, readOwnedCar } from '../garage/ownedCars';
 import { lockName, onlyRow, violatesConstraint } from '../platform/database/queries';
 import type { Transaction } from '../platform/database/types';
-import { found, invalidField, Refusal } from '../platform/refusal';
+import { Refusal } from '../platform/refusal';
 import { offeredSlots, visitMinutes } from './calendar';
 import { isActive, readBooking } from './reading';
 import { bookings, ONE_BOOKING_A_SLOT } from './tables';
-
-async function carToView(tx: Transaction, { carRef, dealershipId }: BookingForm) {
-  const [listed] = await tx
-    .select()
-    .from(cars)
-    .where(and(eq(cars.id, carRef), eq(cars.listed, true)));
-  const car = found(listed, 'car');
-  if (car.status !== 'available') throw new Refusal('car_unavailable', `The car is ${car.status}`);
-  if (car.dealershipId !== dealershipId.toLowerCase()) {
-    throw invalidField('dealershipId', 'invalid', 'The car is at another dealership');
-  }
-  return car;
-}
+import { lockCarToView } from './viewings';
 
 async function slotOf(tx: Transaction, now: Date, form: BookingForm) {
   const dealership = await readDealership(tx, form.dealershipId);
@@ -60,7 +47,7 @@ export async function book(
   await lockGarage(tx, userId);
   const car =
     form.kind === 'viewing'
-      ? await carToView(tx, form)
+      ? await lockCarToView(tx, form)
       : await readOwnedCar(tx, userId, form.carRef);
   const slot = await slotOf(tx, now, form);
   await requireRoomForOneMore(tx, now, userId);

@@ -16,7 +16,7 @@ import { eq } from 'drizzle-orm';
 
 import { lockGarage } from '../garage/ownedCars';
 import { addServiceRecord } from '../history/recording';
-import { notify } from '../notifications/notify';
+import { notify, type OutgoingPush } from '../notifications/notify';
 import type { Transaction } from '../platform/database/types';
 import { validated } from '../platform/http/validation';
 import type { Platform } from '../platform/platform';
@@ -36,6 +36,8 @@ async function move(
   onMove: (booking: StaffBooking) => Promise<void> | void,
 ): Promise<StaffBooking> {
   await lockGarage(tx, (await readBooking(tx, id)).userId);
+  // A change to its car may cancel a viewing, and holds no garage's lock.
+  await tx.select().from(bookings).where(eq(bookings.id, id)).for('no key update');
   const booking = await readBooking(tx, id);
   if (booking.status === status) return booking;
   if (!isOpen(booking.status)) {
@@ -63,17 +65,23 @@ export async function cancelOwnBooking(
   });
 }
 
+type Answer = 'confirmed' | 'cancelled';
+
+export function answerPush(
+  { id, userId, slotStart, dealership }: Booking,
+  status: Answer,
+): OutgoingPush {
+  const { timeZone } = dealership;
+  return { userId, content: { topic: 'bookings', bookingId: id, status, slotStart, timeZone } };
+}
+
 export function answerBooking(
   platform: Platform,
   id: string,
-  status: 'confirmed' | 'cancelled',
+  status: Answer,
 ): Promise<StaffBooking> {
   return platform.transaction(tx =>
-    move(tx, id, status, ({ userId, slotStart, dealership: { timeZone } }) =>
-      notify(platform, tx, [
-        { userId, content: { topic: 'bookings', bookingId: id, status, slotStart, timeZone } },
-      ]),
-    ),
+    move(tx, id, status, booking => notify(platform, tx, [answerPush(booking, status)])),
   );
 }
 

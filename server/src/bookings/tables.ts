@@ -45,5 +45,3 @@ export const bookings = pgTable(
     index().on(table.status, table.slotEnd),
   ],
 );
-
-export type BookingRow = typeof bookings.$inferSelect;

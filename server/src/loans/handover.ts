@@ -4,6 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { releaseCar, sellCar } from '../catalog/holds';
 import { lockReport } from '../history/reading';
 import { isLegallyClear } from '../history/report';
+import type { Queryable } from '../platform/database/types';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/platform';
 import { found, invalidField, Refusal } from '../platform/refusal';
@@ -39,6 +40,11 @@ export async function closeHandover(
     handoverDecidedAt: now,
     handoverNote: by.note === '' ? null : (by.note ?? null),
   });
+}
+
+export async function borrowerOf(db: Queryable, loanId: string): Promise<string | null> {
+  const [loan] = await db.select({ userId: loans.userId }).from(loans).where(eq(loans.id, loanId));
+  return loan?.userId ?? null;
 }
 
 export function toHandoverCase({ keys }: Platform, loan: Loan): HandoverCase {

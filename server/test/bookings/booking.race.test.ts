@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { publishCar } from '../support/cars';
 import { ok, outcome } from '../support/client';
 import { moscowTime, newOwner, unusedDay } from '../support/owner';
 import { useServer } from '../support/server';
@@ -34,5 +35,22 @@ it('never both books and deletes a car', async () => {
     await Promise.all([book(moscowTime(day, hour)), client.delete(`/garage/${car.id}`)]);
     const [cars, bookings] = [await ok(client.get('/garage')), await ok(client.get('/bookings'))];
     expect(bookings.items).toHaveLength(cars.items.length);
+  }
+});
+
+it('leaves no open viewing of a car that is sold while viewings are booked and confirmed', async () => {
+  const staff = await server.signInStaff();
+  for (let round = 0; round < 10; round++) {
+    const [car, day] = [await publishCar(staff), unusedDay(server)];
+    const { client, book } = await newOwner(server);
+    const view = hour => book(moscowTime(day, hour), { kind: 'viewing', carRef: car.id });
+    const first = await ok(view(10));
+    await Promise.all([
+      view(11),
+      staff.post(`/staff/bookings/${first.id}/confirm`),
+      ok(staff.patch(`/staff/cars/${car.id}`, { status: 'sold' })),
+    ]);
+    const { items } = await ok(client.get('/bookings'));
+    expect(items.filter(({ status }) => status !== 'cancelled')).toEqual([]);
   }
 });

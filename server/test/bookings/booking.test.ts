@@ -1,7 +1,8 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { MOSCOW_DEALERSHIP } from '../support/cars';
 import { ok, outcome } from '../support/client';
-import { advanceTo, MOSCOW, moscowTime, newOwner, unusedDay, VLADIVOSTOK } from '../support/owner';
+import { advanceTo, moscowTime, newOwner, unusedDay, VLADIVOSTOK } from '../support/owner';
 import { useServer } from '../support/server';
 
 const server = useServer({ cars: 40 });
@@ -14,7 +15,7 @@ beforeAll(async () => {
   threeHourJob = jobs.items.find(job => job.durationMin === 180);
 });
 
-async function slots(date, query = {}, dealershipId = MOSCOW) {
+async function slots(date, query = {}, dealershipId = MOSCOW_DEALERSHIP) {
   const search = new URLSearchParams({ date, kind: 'service', ...query });
   const { items } = await ok(server.guest.get(`/dealerships/${dealershipId}/slots?${search}`));
   return items.map(slot => slot.slotStart);
@@ -92,7 +93,7 @@ describe('a booking', () => {
     const viewing = { kind: 'viewing', carRef: car.id, dealershipId: car.dealershipId };
     const [first, second] = await slots(unusedDay(server), { kind: 'viewing' }, car.dealershipId);
     const { book } = await newOwner(server);
-    const dealershipId = car.dealershipId === MOSCOW ? VLADIVOSTOK : MOSCOW;
+    const dealershipId = car.dealershipId === MOSCOW_DEALERSHIP ? VLADIVOSTOK : MOSCOW_DEALERSHIP;
     expect(await outcome(book(first, { ...viewing, dealershipId }))).toBe('400 invalid_input');
     expect(await outcome(book(first, viewing))).toBe('200');
     for (const status of ['reserved', 'sold']) {
@@ -129,7 +130,7 @@ describe('the desk', () => {
     const listed = async query => (await ok(staff.get(`/staff/bookings?${query}`))).items;
     const expected = [{ id, client: { phone: client.user.phone } }];
     expect(await listed(`date=${day}&dealershipId=${VLADIVOSTOK}`)).toMatchObject(expected);
-    expect(await listed(`date=${day}&dealershipId=${MOSCOW}`)).toEqual([]);
+    expect(await listed(`date=${day}&dealershipId=${MOSCOW_DEALERSHIP}`)).toEqual([]);
     await advanceTo(server, slotStart, 8 * HOUR);
     expect(await listed('')).toMatchObject(expected);
   });

@@ -1,11 +1,11 @@
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { MOSCOW_DEALERSHIP } from '../support/cars';
 import { ok, outcome } from '../support/client';
 import {
   advanceTo,
   ANSWERS,
-  MOSCOW,
   moscowTime,
   newSeller,
   newSellerWithOffers,
@@ -31,7 +31,11 @@ describe('a valuation', () => {
     const listing = { ...car, body: 'sedan', fuel: 'petrol', transmission: 'manual' };
     async function sellOne() {
       const { id } = await ok(
-        staff.post('/staff/cars', { ...listing, priceRub: 1_000_000, dealershipId: MOSCOW }),
+        staff.post('/staff/cars', {
+          ...listing,
+          priceRub: 1_000_000,
+          dealershipId: MOSCOW_DEALERSHIP,
+        }),
       );
       await ok(staff.patch(`/staff/cars/${id}`, { status: 'sold' }));
     }

@@ -1,6 +1,6 @@
+import { MOSCOW_DEALERSHIP } from './cars';
 import { ok } from './client';
 
-export const MOSCOW = '00000000-0000-4000-8000-000000000001';
 export const VLADIVOSTOK = '00000000-0000-4000-8000-000000000012';
 
 export const RIO = { make: 'Kia', model: 'Rio', year: 2019, mileageKm: 84_000 };
@@ -31,7 +31,7 @@ export async function newOwner(server) {
   const book = (slotStart, more = {}) =>
     client.post('/bookings', {
       kind: 'service',
-      dealershipId: MOSCOW,
+      dealershipId: MOSCOW_DEALERSHIP,
       carRef: car.id,
       slotStart,
       ...more,

@@ -6,8 +6,8 @@ import { loanBlockOf } from '../catalog/loanBlock';
 import { coverOf } from '../catalog/photos';
 import type { CarRow } from '../catalog/tables';
 import type { Config } from '../platform/config';
-import { Refusal } from '../platform/refusal';
-import { LastingRefusal, type Step } from './steps';
+import { LastingRefusal, Refusal } from '../platform/refusal';
+import type { Step } from './steps';
 import type { Loan } from './tables';
 import { expire } from './transitions';
 
@@ -33,9 +33,12 @@ export function carRefusal(block: LoanBlock, Kind = Refusal): Refusal {
  * Why a change to its car ends an open application. A new legal risk does not, until the buyer's next
  * step: they must be able to see what was found.
  */
-export function expiryAfterChange({ car: agreed }: Loan, car: CarRow): ExpiryReason | null {
+export function expiryAfterChange(loan: Loan, car: CarRow): ExpiryReason | null {
+  const { car: agreed, dealershipId } = loan;
   const isSameCar = car.vin === agreed.vin && car.year === agreed.year;
-  if (!isSameCar || loanBlockOf(car, []) !== null) return 'car_unavailable';
+  // The contract names the dealership that the bank pays.
+  const hasLeft = car.dealershipId !== dealershipId;
+  if (!isSameCar || hasLeft || loanBlockOf(car, []) !== null) return 'car_unavailable';
   return car.priceRub === agreed.priceRub ? null : 'price_changed';
 }
 

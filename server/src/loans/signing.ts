@@ -6,13 +6,13 @@ import { historyFingerprint } from '../history/changes';
 import { lockReport } from '../history/reading';
 import { violatesConstraint } from '../platform/database/queries';
 import type { Platform } from '../platform/platform';
-import { Refusal } from '../platform/refusal';
+import { LastingRefusal, Refusal } from '../platform/refusal';
 import { isRightCode } from './codes';
 import { commitmentsOf, handoverPending, requireCurrentOffers } from './commitments';
 import { type Dossier, originOf, requireIdentity, sealDossier } from './dossier';
 import { requireEligible } from './eligibility';
 import { requireTodaysContract, selectionOf } from './selection';
-import { type Buyer, LastingRefusal, ownedBy, type Step, takeStep } from './steps';
+import { type Buyer, ownedBy, type Step, takeStep } from './steps';
 import { type Loan, ONE_HANDOVER_A_PERSON, ONE_HANDOVER_AN_ACCOUNT } from './tables';
 import { expire, record, requireMove } from './transitions';
 

@@ -5,7 +5,7 @@ import { prepared } from '../platform/database/prepared';
 import type { Transaction } from '../platform/database/types';
 import type { Caller } from '../platform/http/caller';
 import type { Platform } from '../platform/platform';
-import { found, Refusal } from '../platform/refusal';
+import { found, LastingRefusal } from '../platform/refusal';
 import { type Loan, loans } from './tables';
 import { asOf } from './transitions';
 
@@ -58,9 +58,6 @@ export async function readLoan({ db, clock }: Platform, which: Which): Promise<L
   const [loan] = await which.read(db).execute(which.values);
   return asOf(found(loan, 'application'), clock.now());
 }
-
-/** A refusal that keeps what its step has written, such as a spent attempt. */
-export class LastingRefusal extends Refusal {}
 
 /** Runs one step in one transaction. The car is locked first, as by everything that changes it. */
 export async function takeStep<T>(

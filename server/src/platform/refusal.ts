@@ -22,6 +22,9 @@ export class Refusal extends Error {
   }
 }
 
+/** A refusal that keeps what its step has written, such as a spent attempt. */
+export class LastingRefusal extends Refusal {}
+
 export function invalidField(field: string, problem: FieldProblem, message: string): Refusal {
   return new Refusal('invalid_input', message, { fields: { [field]: problem } });
 }

@@ -1,5 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
+import { KAZAN_DEALERSHIP, MOSCOW_DEALERSHIP } from '../support/cars';
 import { ok, outcome } from '../support/client';
 import { useLoanDesk } from './desk';
 import {
@@ -234,4 +235,20 @@ describe('a second loan', () => {
     expect(decided.offers[0].debtBurdenPct).toBe(44.5);
     expect(await outcome(enterCode(buyer, await ok(selectOffer(buyer, decided))))).toBe('200');
   });
+});
+
+it('spends one attempt on a wrong code that is retried after a lost reply', async () => {
+  const { buyer, loan } = await desk.open('offer_selected');
+  const form = { code: WRONG_CODE, contractSha256: loan.contract.sha256 };
+  const send = () => buyer.post(`/loans/${loan.id}/sign`, form, { 'idempotency-key': 'once' });
+  const [first, retry] = [await send(), await send()];
+  expect(retry).toMatchObject({ status: 400, body: first.body });
+  expect((await reread(buyer, loan)).smsAttempts).toBe(1);
+});
+
+it('signs no contract that pays a dealership which the car has left', async () => {
+  const at = { dealershipId: MOSCOW_DEALERSHIP };
+  const { buyer, loan, car } = await desk.open('offer_selected', { car: at });
+  await ok(desk.staff.patch(`/staff/cars/${car.id}`, { dealershipId: KAZAN_DEALERSHIP }));
+  expect(await outcome(enterCode(buyer, loan))).toBe('409 loan_expired');
 });

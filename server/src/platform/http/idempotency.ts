@@ -1,12 +1,13 @@
 import { createHash } from 'node:crypto';
 
+import { type ErrorCode, errorReply } from '@car-marketplace/contract/errors';
 import { IDEMPOTENCY_HEADER } from '@car-marketplace/contract/headers';
 import { subHours } from 'date-fns';
 import { and, eq, lt } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
 import type { Platform } from '../platform';
-import { invalidField, Refusal } from '../refusal';
+import { invalidField, LastingRefusal, Refusal } from '../refusal';
 import { idempotentWrites } from '../tables';
 import type { Caller } from './caller';
 
@@ -18,9 +19,16 @@ function hashOf({ method, url, body }: FastifyRequest): string {
   return createHash('sha256').update(`${method} ${url} `).update(content).digest('base64');
 }
 
+function replay(json: Buffer): Buffer {
+  const refused = errorReply.safeParse(JSON.parse(json.toString())).data;
+  if (!refused) return json;
+  const { code, message, ...particulars } = refused.error;
+  throw new Refusal(code as ErrorCode, message, particulars);
+}
+
 /**
- * Runs a write at most once for its key, and replays its reply afterwards. A refusal frees the key.
- * A crash does not, because the write may have been committed.
+ * Runs a write at most once for its key, and replays its reply afterwards. A refusal that wrote
+ * nothing frees the key. A crash does not, because the write may have been committed.
  */
 export async function writeOnce(
   { db, keys, clock }: Platform,
@@ -49,21 +57,24 @@ export async function writeOnce(
     if (first && !keys.matches('request', fingerprint, first.requestHash)) {
       throw new Refusal('idempotency_key_reused', 'This key was used for a different request');
     }
-    if (first?.sealedReply) return keys.open(first.sealedReply, owner);
+    if (first?.sealedReply) return replay(keys.open(first.sealedReply, owner));
     throw new Refusal(
       'request_in_progress',
       'The first request with this key has not reported its outcome. Read the record to see it.',
     );
   }
 
+  const keep = (reply: string | Buffer) =>
+    db
+      .update(idempotentWrites)
+      .set({ sealedReply: keys.seal(reply, owner) })
+      .where(thisWrite);
   const json = await write().catch(async (error: unknown) => {
-    if (error instanceof Refusal) await db.delete(idempotentWrites).where(thisWrite);
+    if (error instanceof LastingRefusal) await keep(JSON.stringify(error.toReply()));
+    else if (error instanceof Refusal) await db.delete(idempotentWrites).where(thisWrite);
     throw error;
   });
-  await db
-    .update(idempotentWrites)
-    .set({ sealedReply: keys.seal(json, owner) })
-    .where(thisWrite);
+  await keep(json);
   return json;
 }
 

@@ -74,6 +74,22 @@ it('loads past sales for valuation, once, without listing them', async () => {
   expect((await searchCars(server.guest, { model: 'Ceed' })).total).toBe(0);
 });
 
+it('does not sell a relisted car again when its past sale is loaded once more', async () => {
+  const sale = { vin: newVin(), model: 'Soul', soldAt: '2025-03-01' };
+  await send([sale]);
+  const [car] = (await searchCars(staff, { model: 'Soul' }, '/staff/cars')).items;
+  await ok(staff.patch(`/staff/cars/${car.id}`, { status: 'available', listed: true }));
+  expect(await send([sale])).toMatchObject({ unchanged: 1 });
+  expect(await ok(server.guest.get(`/cars/${car.id}`))).toMatchObject({ status: 'available' });
+});
+
+it('takes a file whose content type is not a media type', async () => {
+  const file = `make,model,year,mileageKm,priceRub,body,fuel,transmission
+Kia,Picanto,2020,1000,900000,hatchback,petrol,manual`;
+  const path = `/staff/stock?dealershipId=${MOSCOW_DEALERSHIP}`;
+  expect(await ok(staff.post(path, file, { 'content-type': 'csv' }))).toMatchObject({ created: 1 });
+});
+
 it('reports in a dry run just what the import then does', async () => {
   const [leaving, repriced, staying, coming] = newRows(4);
   await send([leaving, repriced, staying], { feed: 'dry' });

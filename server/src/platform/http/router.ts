@@ -43,7 +43,7 @@ type Answer<E extends Endpoint> = E extends { download: object }
     : // eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- a handler with no reply
       void;
 
-export type Handler<E extends Endpoint> = (call: Call<E>) => Answer<E> | Promise<Answer<E>>;
+type Handler<E extends Endpoint> = (call: Call<E>) => Answer<E> | Promise<Answer<E>>;
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 const NO_REPLY = z.object({});
@@ -131,6 +131,8 @@ export class Router {
     // Before the body is read, so that a stranger cannot make us take in a large upload.
     const onRequest = async (request: FastifyRequest) => {
       request.caller = await this.admit(request, access);
+      // A file is known by its bytes, and Fastify would refuse a malformed type.
+      if (upload) delete request.headers['content-type'];
     };
 
     this.fastify.register((scope, _options, done) => {

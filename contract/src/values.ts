@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_RUB = 2_000_000_000;
-export const MAX_MILEAGE_KM = 5_000_000;
+const MAX_MILEAGE_KM = 5_000_000;
 
 export const id = z.guid();
 export const byId = z.object({ id });

@@ -4,12 +4,11 @@ import { clientContact } from '../bookings/records';
 import { car } from '../catalog/records';
 import { id, instant, rub } from '../values';
 
-export const LOT_STATUSES = ['upcoming', 'live', 'ended'] as const;
+const LOT_STATUSES = ['upcoming', 'live', 'ended'] as const;
 export type LotStatus = (typeof LOT_STATUSES)[number];
 
 /** A `won` lot awaits its winner. Staff then make it `collected` or `cancelled`. */
 export const LOT_OUTCOMES = ['unsold', 'won', 'collected', 'cancelled'] as const;
-export type LotOutcome = (typeof LOT_OUTCOMES)[number];
 
 /** The same for every watcher: it names no bidder. */
 export const auctionLot = z.object({

@@ -5,7 +5,6 @@ import { id, instant, isoDate, mileageKm, rub, text } from '../values';
 import { vin } from '../vin';
 
 export const BOOKING_KINDS = DEALERSHIP_SERVICES;
-export type BookingKind = (typeof BOOKING_KINDS)[number];
 
 export const BOOKING_STATUSES = ['requested', 'confirmed', 'done', 'cancelled'] as const;
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
@@ -13,7 +12,7 @@ export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 const MAX_JOB_MINUTES = 12 * 60;
 const MAX_SERVICE_JOBS = 300;
 
-export const serviceJobDetails = z.object({
+const serviceJobDetails = z.object({
   /** In Russian, as a car's history records it. */
   name: text(200),
   englishName: text(200).nullish(),

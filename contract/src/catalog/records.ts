@@ -8,13 +8,7 @@ import { BODIES, CAR_STATUSES, COLOURS, DRIVES, FUELS, TRANSMISSIONS } from './v
 export const MAX_CAR_PHOTOS = 40;
 
 /** Why a car cannot be financed. */
-export const LOAN_BLOCKS = [
-  ...LEGAL_RISK_TYPES,
-  'reserved',
-  'sold',
-  'auction',
-  'not_offered',
-] as const;
+const LOAN_BLOCKS = [...LEGAL_RISK_TYPES, 'reserved', 'sold', 'auction', 'not_offered'] as const;
 export type LoanBlock = (typeof LOAN_BLOCKS)[number];
 
 export const car = z.object({

@@ -7,7 +7,7 @@ const title = text(200);
 const body = text(2000);
 
 /** `title` and `body` are in Russian. An English reader sees them where there is no translation. */
-export const faqEntry = z.object({
+const faqEntry = z.object({
   title,
   body,
   englishTitle: title.nullable().default(null),

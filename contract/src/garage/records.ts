@@ -6,7 +6,7 @@ import { vin } from '../vin';
 export const MAX_OWNED_CARS = 200;
 
 /** A form sends an empty field as empty text. */
-export const optionalVin = z.preprocess(
+const optionalVin = z.preprocess(
   (typed: string | null | undefined) =>
     typeof typed === 'string' && typed.trim() === '' ? null : typed,
   vin.nullish(),

@@ -15,27 +15,27 @@ const damageCode = z
   .overwrite(code => code.padStart(2, '0'));
 
 // Fields that are not listed are dropped, so an owner's or a pledgor's name is never stored.
-export const accidentFinding = z.object({
+const accidentFinding = z.object({
   date: isoDate.nullable(),
   number: documentNumber,
   damageCodes: z.array(damageCode).max(100).optional(),
   severity: z.enum(SEVERITIES).nullish(),
 });
 
-export const legalFinding = z.object({
+const legalFinding = z.object({
   active: z.boolean(),
   date: isoDate.nullish(),
   number: documentNumber,
   liftedOn: isoDate.nullish(),
 });
 
-export const serviceFinding = z.object({
+const serviceFinding = z.object({
   date: isoDate,
   mileageKm: mileageKm.nullish(),
   work: text(MAX_WORK_LENGTH),
 });
 
-export const mileageFinding = z.object({ date: isoDate, mileageKm });
+const mileageFinding = z.object({ date: isoDate, mileageKm });
 
 function period<const Kinds extends readonly string[]>(kinds: Kinds) {
   return z
@@ -43,8 +43,8 @@ function period<const Kinds extends readonly string[]>(kinds: Kinds) {
     .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'invalid_date' });
 }
 
-export const ownerFinding = period(OWNER_KINDS);
-export const usageFinding = period(USAGE_KINDS);
+const ownerFinding = period(OWNER_KINDS);
+const usageFinding = period(USAGE_KINDS);
 
 /** Left out: not covered. `[]`: checked and clear. `"unavailable"`: the source did not answer. */
 function answer<S extends z.ZodType>(finding: S) {

@@ -6,7 +6,7 @@ const MAX_YEAR_TICKS = 5;
 const MAX_KM_STEPS = 4;
 const HALF_A_YEAR_MS = 183 * 24 * 60 * 60 * 1000;
 
-export interface PlotArea {
+interface PlotArea {
   left: number;
   top: number;
   width: number;

@@ -22,7 +22,7 @@ const sourced = z.object({
 /** Some registers say that a thing happened, and not when. */
 const maybeDated = sourced.extend({ date: isoDate.nullable() });
 
-export const accident = maybeDated.extend({
+const accident = maybeDated.extend({
   number: z.string().nullable(),
   damageCodes: z.array(z.string()),
   severity: z.enum(SEVERITIES),
@@ -31,7 +31,7 @@ export const accident = maybeDated.extend({
 });
 export type Accident = z.infer<typeof accident>;
 
-export const legalRisk = maybeDated.extend({
+const legalRisk = maybeDated.extend({
   type: z.enum(LEGAL_RISK_TYPES),
   active: z.boolean(),
   number: z.string().nullable(),
@@ -39,21 +39,21 @@ export const legalRisk = maybeDated.extend({
 });
 export type LegalRisk = z.infer<typeof legalRisk>;
 
-export const serviceRecord = sourced.extend({
+const serviceRecord = sourced.extend({
   date: isoDate,
   mileageKm: z.int().nullable(),
   work: z.string(),
 });
 export type ServiceRecord = z.infer<typeof serviceRecord>;
 
-export const mileageReading = sourced.extend({
+const mileageReading = sourced.extend({
   date: isoDate,
   mileageKm: z.int(),
   doubtful: z.boolean(),
 });
 export type MileageReading = z.infer<typeof mileageReading>;
 
-export const mileageHistory = z.object({
+const mileageHistory = z.object({
   /** By date, with the listing's own last. */
   readings: z.array(mileageReading),
   verdict: z.enum(MILEAGE_VERDICTS),
@@ -64,14 +64,14 @@ export type MileageHistory = z.infer<typeof mileageHistory>;
 
 const period = sourced.extend({ from: isoDate.nullable(), to: isoDate.nullable() });
 
-export const ownerPeriod = period.extend({ kind: z.enum(OWNER_KINDS) });
+const ownerPeriod = period.extend({ kind: z.enum(OWNER_KINDS) });
 export type OwnerPeriod = z.infer<typeof ownerPeriod>;
 
-export const usagePeriod = period.extend({ kind: z.enum(USAGE_KINDS) });
+const usagePeriod = period.extend({ kind: z.enum(USAGE_KINDS) });
 export type UsagePeriod = z.infer<typeof usagePeriod>;
 
 /** A finding, with as much as it takes to word it in one line. */
-export const historyEvent = z.discriminatedUnion('type', [
+const historyEvent = z.discriminatedUnion('type', [
   maybeDated.extend({
     type: z.literal('accident'),
     severity: z.enum(SEVERITIES),
@@ -99,7 +99,7 @@ export const historyEvent = z.discriminatedUnion('type', [
 ]);
 export type HistoryEvent = z.infer<typeof historyEvent>;
 
-export const sectionCheck = z.object({
+const sectionCheck = z.object({
   state: z.enum(SECTION_STATES),
   /** The latest answer; for `unavailable`, the latest attempt. */
   checkedAt: instant.nullable(),
@@ -164,7 +164,6 @@ export const historyFile = z.object({
   /** In the order of entry. */
   entries: z.array(storedCheck),
 });
-export type HistoryFile = z.infer<typeof historyFile>;
 
 export const historyGap = carHeading.extend({
   vin: z.string().nullable(),

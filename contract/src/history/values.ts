@@ -44,7 +44,7 @@ export function isOwnSource(source: string): boolean {
 }
 
 /** The sources that have a name in each language. Any other is shown as it was given. */
-export const NAMED_SOURCES = [
+const NAMED_SOURCES = [
   STAFF_SOURCE,
   WORKSHOP_SOURCE,
   LISTING_SOURCE,

@@ -16,7 +16,7 @@ export const IDENTITY_FAILURES = [
 ] as const;
 export type IdentityFailure = (typeof IDENTITY_FAILURES)[number];
 
-export const identityProof = z.string().min(1).max(200);
+const identityProof = z.string().min(1).max(200);
 
 /** What the closing page posts to the app, as JSON text. */
 export const identityMessage = z.discriminatedUnion('outcome', [

@@ -3,7 +3,7 @@ import { costOf, debtBurdenPct, leastShareOf, monthlyPaymentRub } from '../loans
 import type { QuotedOffer } from '../loans/records';
 import { DECLINE_REASONS, type DeclineReason, type Programme } from './records';
 
-export interface Applicant {
+interface Applicant {
   age: number;
   employment: Employment;
   incomeRub: number;

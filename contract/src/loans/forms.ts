@@ -11,7 +11,6 @@ import {
 } from './limits';
 
 export const CONSENTS = ['personal_data', 'credit_bureau', 'e_signature'] as const;
-export type ConsentKind = (typeof CONSENTS)[number];
 
 export const termMonths = z.int().min(MIN_TERM_MONTHS).max(MAX_TERM_MONTHS);
 

@@ -8,11 +8,11 @@ export const MIN_LOAN_RUB = 1000;
 export const MIN_APPLICANT_AGE = 18;
 
 /** What "from N a month" assumes. */
-export const ADVERTISED_DOWN_PAYMENT_PCT = 20;
+const ADVERTISED_DOWN_PAYMENT_PCT = 20;
 export const ADVERTISED_TERM_MONTHS = 60;
 
 /** Above this debt burden the borrower must accept a warning before signing. */
-export const DEBT_WARNING_PCT = 50;
+const DEBT_WARNING_PCT = 50;
 export const PENALTY_PCT_A_YEAR = 20;
 
 export const IDLE_DAYS = 21;

@@ -5,7 +5,7 @@ export interface Borrowing {
   termMonths: number;
 }
 
-export interface Instalment {
+interface Instalment {
   paymentKop: number;
   interestKop: number;
   principalKop: number;
@@ -32,7 +32,7 @@ function scale(value: number, multiplier: number, divisor: number): number {
 }
 
 /** A percentage of an amount, half up. */
-export function shareOf(amount: number, pct: number): number {
+function shareOf(amount: number, pct: number): number {
   return scale(amount, unitsOf(pct), UNITS_IN_WHOLE);
 }
 
@@ -146,7 +146,7 @@ export function fullCostPct(
   return Math.round(rate * 1200 * 1000) / 1000;
 }
 
-export interface LoanCost {
+interface LoanCost {
   monthlyRub: number;
   /** Insurance that the lender requires. It is paid on day one and never added to the loan. */
   requiredCostRub: number;

@@ -5,13 +5,7 @@ import { id, instant, isoDate } from '../values';
 import { applicationAnswers, CONSENTS } from './forms';
 import { EMPLOYMENTS } from './limits';
 
-export const OPEN_STATUSES = [
-  'draft',
-  'submitted',
-  'approved',
-  'declined',
-  'offer_selected',
-] as const;
+const OPEN_STATUSES = ['draft', 'submitted', 'approved', 'declined', 'offer_selected'] as const;
 export const LOAN_STATUSES = [...OPEN_STATUSES, 'signed', 'expired'] as const;
 export type LoanStatus = (typeof LOAN_STATUSES)[number];
 
@@ -19,7 +13,7 @@ export function isOpen({ status }: { status: LoanStatus }): boolean {
   return status !== 'signed' && status !== 'expired';
 }
 
-export const EXPIRY_REASONS = [
+const EXPIRY_REASONS = [
   'too_many_codes',
   'lapsed',
   'withdrawn',
@@ -41,7 +35,7 @@ export type LegalChecks = z.infer<typeof legalChecks>;
 const bilingual = z.object({ en: z.string(), ru: z.string() });
 export type Bilingual = z.infer<typeof bilingual>;
 
-export const quotedOffer = z.object({
+const quotedOffer = z.object({
   /** The programme's slug. */
   programme: z.string(),
   bank: z.string(),
@@ -214,7 +208,6 @@ export const LOAN_EVENTS = [
   'handover_withdrawn',
   'staff_read',
 ] as const;
-export type LoanEventType = (typeof LOAN_EVENTS)[number];
 
 export const loanEvent = z.object({
   id: z.string(),

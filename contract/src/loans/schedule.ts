@@ -36,7 +36,7 @@ export function scheduleOf(loan: Borrowing, contractDate: string): ScheduleRow[]
   }));
 }
 
-export interface EarlyRepayment {
+interface EarlyRepayment {
   /** The extra amount, cut down to what is still owed. */
   paidKop: number;
   /** Keep the payment and finish sooner. */

@@ -3,13 +3,13 @@ import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { byId, id } from '../values';
 
-export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
+const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 
 /** How a record refers to an uploaded photo. */
 export const photoAddress = z.string().regex(/^\/photos\/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/);
 
-export const photo = z.object({ id, url: photoAddress });
+const photo = z.object({ id, url: photoAddress });
 export type UploadedPhoto = z.infer<typeof photo>;
 
 export const photoEndpoints = {

@@ -17,10 +17,10 @@ const spelledName = z.object({
   spellings: z.array(text(100)).max(30).default([]),
 });
 
-export const carModel = spelledName.extend({ trims: z.array(text(200)).max(200).default([]) });
+const carModel = spelledName.extend({ trims: z.array(text(200)).max(200).default([]) });
 export type CarModel = z.output<typeof carModel>;
 
-export const carMake = spelledName.extend({ models: z.array(carModel).max(500).default([]) });
+const carMake = spelledName.extend({ models: z.array(carModel).max(500).default([]) });
 export type CarMake = z.output<typeof carMake>;
 
 /** What an operator may add to the built-in tables. */

@@ -13,7 +13,7 @@ export const isAwaited = (status: TowStatus) => AWAITED_STATUSES.includes(status
 export const isOpen = (status: TowStatus) => OPEN_STATUSES.includes(status);
 
 const NEXT = { new: 'assigned', assigned: 'arrived', arrived: 'done' } as const;
-export type TowAdvance = (typeof NEXT)[keyof typeof NEXT];
+type TowAdvance = (typeof NEXT)[keyof typeof NEXT];
 
 export function nextStatus(status: TowStatus): TowAdvance | null {
   return status === 'done' || status === 'cancelled' ? null : NEXT[status];

@@ -21,7 +21,6 @@ export const SELL_STATUSES = [
 export type SellStatus = (typeof SELL_STATUSES)[number];
 
 export const SALE_KINDS = ['tradein', 'buyout', 'commission', 'auction'] as const;
-export type SaleKind = (typeof SALE_KINDS)[number];
 
 export const questionnaire = ownedCarForm.omit({ plate: true }).extend({
   trim: optionalText(200).nullish(),
@@ -50,7 +49,7 @@ export type Answers = z.infer<typeof answers>;
 export const saleOfferForm = z.object({ kind: z.enum(SALE_KINDS), amountRub: rub.min(1) });
 export type SaleOfferForm = z.output<typeof saleOfferForm>;
 
-export const saleOffer = saleOfferForm.extend({
+const saleOffer = saleOfferForm.extend({
   id,
   sellRequestId: id,
   validUntil: instant,

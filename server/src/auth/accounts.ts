@@ -7,7 +7,7 @@ import type { Queryable, Transaction } from '../platform/database/types';
 import { found } from '../platform/refusal';
 import { users } from './tables';
 
-export function toUser(row: typeof users.$inferSelect): User {
+function toUser(row: typeof users.$inferSelect): User {
   return { ...row, phone: found(row.phone, 'account'), createdAt: row.createdAt.toISOString() };
 }
 

@@ -20,7 +20,7 @@ const SERIALISED_CARDS = 40_000;
 const PAGE_START = Buffer.from('{"items":[');
 const COMMA = Buffer.from(',');
 
-export interface Paging {
+interface Paging {
   sort: CarSort;
   limit: number;
   cursor?: string;

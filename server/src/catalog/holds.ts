@@ -9,7 +9,7 @@ import { carsChanged } from './events';
 import { saleOf } from './sales';
 import { cars, type CarRow } from './tables';
 
-export interface Hold {
+interface Hold {
   kind: HoldKind;
   /** The lot's or the loan application's. */
   id: string;

@@ -65,7 +65,7 @@ function movedTo(status: ThreadStatus, thread: ThreadRow, now: Date) {
   return { status, statusSince: thread.status === status ? thread.statusSince : now };
 }
 
-export interface Sent {
+interface Sent {
   message: Message;
   /** It was stored before, and nobody is told of it again. */
   isRepeat: boolean;

@@ -7,9 +7,9 @@ export interface Sighting<F> {
 }
 
 /** Every sighting of one event, the latest check first. */
-export type Sightings<F> = [Sighting<F>, ...Sighting<F>[]];
+type Sightings<F> = [Sighting<F>, ...Sighting<F>[]];
 
-export interface MatchRule<F> {
+interface MatchRule<F> {
   number?: (finding: F) => string | null | undefined;
   /** What stands in for a number: the date, as a rule. */
   key: (finding: F) => string;

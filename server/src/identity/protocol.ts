@@ -21,7 +21,7 @@ export function parseTimestamp(timestamp: string): Date {
   return parse(timestamp, TIMESTAMP_FORMAT, 0);
 }
 
-export interface SignedFields {
+interface SignedFields {
   client_id: string;
   scope: string;
   timestamp: string;

@@ -54,7 +54,7 @@ export const portalSettings = z.object({
     .transform(paths => paths.split(','))
     .pipe(z.array(certificateFile)),
 });
-export type PortalSettings = z.output<typeof portalSettings>;
+type PortalSettings = z.output<typeof portalSettings>;
 
 function tokenKey(algorithm: TokenRules['algorithm'], certificate: X509Certificate): Verify {
   return algorithm === 'RS256' ? rsaVerifier(certificate.publicKey) : gostVerifier(certificate);

@@ -13,7 +13,7 @@ import { type Portal, signInUrl } from './portalClient';
 import { identitySignIns } from './tables';
 
 /** Who asked for a sign-in, and what for. Nobody else can use its result. */
-export interface SignInOwner {
+interface SignInOwner {
   userId: string;
   sessionId: string;
   subjectId: string;

@@ -16,7 +16,7 @@ export function rsaVerifier(publicKey: KeyObject): Verify {
   return (text, signature) => verify('RSA-SHA256', Buffer.from(text), publicKey, signature);
 }
 
-export interface SigningProgram {
+interface SigningProgram {
   /** The program and its arguments. It reads the file `{in}` and writes the file `{out}`. */
   command: readonly [string, ...string[]];
   /** CryptoPro writes the signature's bytes in the opposite order to OpenSSL. */

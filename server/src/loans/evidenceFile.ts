@@ -19,7 +19,7 @@ const evidence = signingTrail.extend({
   offer: loanOffer,
   contract: z.object({ number: z.string(), sha256: z.string(), pdfBase64: z.string() }),
 });
-export type Evidence = z.infer<typeof evidence>;
+type Evidence = z.infer<typeof evidence>;
 
 export function sha256Of(bytes: Buffer): string {
   return createHash('sha256').update(bytes).digest('hex');

@@ -3,7 +3,7 @@ import { isExemptFromAddressLimits } from './config';
 import type { Platform } from './platform';
 import { Refusal } from './refusal';
 
-export interface OutgoingSms {
+interface OutgoingSms {
   phone: string;
   text: string;
   /** The network address of whoever asked for it. */

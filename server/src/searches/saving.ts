@@ -12,7 +12,7 @@ import { found, Refusal } from '../platform/refusal';
 import { LATEST_ARRIVAL } from './arrivals';
 import { savedSearches, type SearchRow } from './tables';
 
-export interface SearchAddress {
+interface SearchAddress {
   id: string;
   userId: string;
 }

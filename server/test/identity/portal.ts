@@ -2,7 +2,7 @@ import { identityMessage } from '@car-marketplace/contract/identity/records';
 
 import type { DemoPerson } from '../../src/demo/portal/people';
 
-export interface PortalChoice {
+interface PortalChoice {
   outcome?: 'approve' | 'cancel' | 'fail';
   person?: DemoPerson;
 }

@@ -12,7 +12,7 @@ import { openPostgres } from '../../src/platform/database/postgres';
 const serverUrl = process.env.TEST_DATABASE_URL;
 
 /** PGlite runs one transaction at a time, so only PostgreSQL can show a missing lock. */
-export const onPostgres = Boolean(serverUrl);
+const onPostgres = Boolean(serverUrl);
 
 async function administer(statement, url = serverUrl) {
   const client = new pg.Client(url);

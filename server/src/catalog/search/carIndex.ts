@@ -32,13 +32,13 @@ function startOf(sort: CarSort, { priceMin, priceMax, yearMax }: StaffCarFilters
   return undefined;
 }
 
-export interface PageRequest {
+interface PageRequest {
   sort: CarSort;
   limit: number;
   after?: Position;
 }
 
-export interface ListingPage {
+interface ListingPage {
   items: Listing[];
   total: number;
   next: Position | null;

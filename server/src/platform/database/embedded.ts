@@ -22,7 +22,7 @@ function lockFolder(folder: string): () => void {
   return () => closeSync(descriptor);
 }
 
-export interface EmbeddedOptions {
+interface EmbeddedOptions {
   /** Without one, the database lives in memory. */
   folder?: string;
   /** A `dumpDataDir` archive to start from. */

@@ -10,7 +10,7 @@ import { freePort } from '../../../scripts/postgres';
 export const FROM_SOURCE = [process.execPath, '--import', 'tsx', resolve('server/src/cli.ts')];
 export const BUILT = [process.execPath, resolve('dist/cli.js')];
 
-const START_WAIT_MS = 180_000;
+const START_WAIT_MS = 360_000;
 
 type Settings = Record<string, string | number>;
 

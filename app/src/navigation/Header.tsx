@@ -12,7 +12,13 @@ export function Header({ navigation, options }: NativeStackHeaderProps) {
   return (
     <Row wrap gap="xs" style={[styles.header, { paddingTop: top + space.xs }]}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
-      <Text role="heading" variant="subheading" numberOfLines={2} style={styles.title}>
+      <Text
+        role="heading"
+        variant="subheading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {options.title}
       </Text>
       {options.headerRight?.({ canGoBack: true })}

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useMessages, useOutbox, useUnsent } from '../../hooks/chat';
 import { useT } from '../../i18n';
-import { space } from '../../theme';
+import { space, useLargeText } from '../../theme';
 import { Button, ErrorNotice, Loaded, Screen, Stack } from '../ui';
 import { SCROLL_TAB_INDEX } from '../ui/Screen';
 import { SentBubble, UnsentBubble } from './Bubble';
@@ -28,6 +28,8 @@ export function Conversation({ to, thread, withoutThread, header }: Conversation
   const messages = useMessages(thread?.id, asExpert);
   const unsent = useUnsent(to);
   const outbox = useOutbox(to);
+  // Pinned at that size, the header would leave no room for messages above the keyboard.
+  const headerScrolls = useLargeText();
   const list = useRef<FlatList<Message>>(null);
 
   const latest = (
@@ -68,7 +70,7 @@ export function Conversation({ to, thread, withoutThread, header }: Conversation
       padded={false}
       footer={<Composer to={to} onSent={() => list.current?.scrollToOffset({ offset: 0 })} />}
     >
-      {header}
+      {!headerScrolls && header}
       {/* Inverted, so its header is at the bottom and it opens on the newest message. */}
       <FlatList
         ref={list}
@@ -78,7 +80,12 @@ export function Conversation({ to, thread, withoutThread, header }: Conversation
           <SentBubble message={item} isOwn={item.fromExpert === asExpert} />
         )}
         ListHeaderComponent={latest}
-        ListFooterComponent={<>{earliest}</>}
+        ListFooterComponent={
+          <>
+            {headerScrolls && header}
+            {earliest}
+          </>
+        }
         ListFooterComponentStyle={!messages.data && styles.fill}
         tabIndex={SCROLL_TAB_INDEX}
         keyboardShouldPersistTaps="handled"

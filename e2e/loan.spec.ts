@@ -65,6 +65,21 @@ for (const theme of ['light', 'dark'] as const) {
   });
 }
 
+test('Space ticks a consent and picks an employment', async ({ server, openApp }) => {
+  const { car } = await publishLoanCar(server);
+  const buyer = await server.newUser();
+  const loan = await loanAt('verified', buyer, car.id);
+  const page = await openApp({ as: buyer, path: `loans/${loan.id}/apply` });
+
+  for (const control of [
+    page.getByRole('radio', { name: 'Retired' }),
+    page.getByRole('checkbox').first(),
+  ]) {
+    await control.press('Space');
+    await expect(control).toBeChecked();
+  }
+});
+
 test('the portal asks each buyer who they are, and its outage is explained', async ({
   server,
   openApp,

@@ -41,6 +41,14 @@ describe('the portal', () => {
     expect(network.requestsTo(`POST /loans/${loan.id}/identity/complete`)).toHaveLength(1);
   });
 
+  it('closes on Back, and leaves the application open', async () => {
+    await openLoanAt(server, 'started');
+    await openPortal();
+    await press('Back');
+
+    expect(await screen.findByText('Sign-in cancelled')).toBeOnTheScreen();
+  });
+
   it('has words for each outcome, and leaves the draft as it was', async () => {
     const { onServer } = await openLoanAt(server, 'started');
     for (const [choice, words] of [

@@ -17,6 +17,12 @@ async function storedOnPhone() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
+it('names the car that is being signed for', async () => {
+  const { car } = await openLoanAt(server, 'selected');
+
+  expect(await screen.findByText(`Toyota Camry · ${car.year} · 2,000,000 ₽`)).toBeOnTheScreen();
+});
+
 describe('the code', () => {
   it('is sent once when autofill delivers it four times over', async () => {
     const { loan } = await openLoanAt(server, 'selected');

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import WebSocket from 'ws';
 
 import './network';
@@ -17,3 +18,6 @@ beforeEach(() => {
   // Replies from a real server arrive when they will, not inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// React Native's mock phone has 200% text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });

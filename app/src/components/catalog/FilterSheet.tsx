@@ -199,4 +199,6 @@ function BuildFilters({ filters, onChange }: FiltersProps) {
 }
 
 // Two to a line, or one where a narrow phone or large text would cut a price short.
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: textRoom(132) } });
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(132) },
+});

@@ -2,6 +2,7 @@ import {
   type IdentityMessage,
   parseIdentityMessage,
 } from '@car-marketplace/contract/identity/records';
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -30,6 +31,9 @@ export function PortalSignIn({ url, onResult }: PortalSignInProps) {
     finished.current = true;
     onResult(message);
   }
+  const cancel = () => finish({ outcome: 'cancelled' });
+  // Back closes the portal, not the application under it.
+  usePreventRemove(true, cancel);
   const giveUp = useEffectEvent(() => finish({ outcome: 'unavailable' }));
 
   useEffect(() => {
@@ -45,11 +49,7 @@ export function PortalSignIn({ url, onResult }: PortalSignInProps) {
         <Text variant="small" color="secondary" style={styles.fill}>
           {t('loan.identity.privateWindow')}
         </Text>
-        <Button
-          variant="plain"
-          label={t('common.close')}
-          onPress={() => finish({ outcome: 'cancelled' })}
-        />
+        <Button variant="plain" label={t('common.close')} onPress={cancel} />
       </Row>
       <View style={styles.fill}>
         <PrivateWebView

@@ -45,7 +45,7 @@ export function Button(props: ButtonProps) {
       style={[
         styles.button,
         large && styles.large,
-        disabled && styles.disabled,
+        disabled && styles.muted,
         { backgroundColor: colors[ground] },
         style,
       ]}
@@ -103,6 +103,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   large: { minHeight: size.largeButton },
+  // Still readable, since the label may give the reason.
+  muted: { opacity: 0.85 },
   disabled: { opacity: 0.6 },
   label: { flexShrink: 1 },
   round: {

@@ -87,7 +87,12 @@ export function ChoiceField<Value>(props: ChoiceProps<Value>) {
 }
 
 const useStyles = themed(colors => ({
-  target: { justifyContent: 'center', minHeight: size.target, maxWidth: '100%' },
+  target: {
+    justifyContent: 'center',
+    minHeight: size.target,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -98,7 +103,8 @@ const useStyles = themed(colors => ({
     paddingVertical: 7,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radius.pill,
+    // A pill on one line, and still clear of its words on several.
+    borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },

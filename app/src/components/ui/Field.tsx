@@ -59,7 +59,7 @@ export function PickerField(props: PickerFieldProps) {
         onPress={onPress}
         style={[styles.box, !!field.error && styles.wrong, disabled && styles.disabled]}
       >
-        <Text color={shown ? 'text' : 'placeholder'} numberOfLines={1} style={styles.content}>
+        <Text color={shown ? 'text' : 'placeholder'} numberOfLines={2} style={styles.content}>
           {shown ?? placeholder}
         </Text>
         <Icon name={icon} />

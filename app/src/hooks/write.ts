@@ -68,9 +68,18 @@ export function useWrite<Reply, Input = void>(
     onSettled() {
       isRunning.current = false;
       // After a failure too: the screen may be out of date, or only the reply may have been lost.
-      options.refreshes?.forEach(queryKey => void queryClient.invalidateQueries({ queryKey }));
+      options.refreshes?.forEach(queryKey => void refresh(queryKey));
     },
   });
+
+  /** Invalidating alone would keep a list's first read, which may have begun before the write. */
+  async function refresh(queryKey: QueryKey) {
+    await queryClient.cancelQueries({
+      queryKey,
+      predicate: query => query.state.data === undefined,
+    });
+    await queryClient.invalidateQueries({ queryKey });
+  }
 
   function announce(error: Error, input: Input) {
     const retry = { label: t('common.retry'), onPress: () => run(input) };

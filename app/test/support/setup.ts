@@ -11,7 +11,6 @@ jest.mock(
 
 globalThis.WebSocket = WebSocket;
 
-// The first sight of a screen includes compiling it.
 // A screen is transformed when it is first opened, which is slow on a cold cache.
 configure({ asyncUtilTimeout: 60_000 });
 

@@ -6,7 +6,6 @@ import type {
   StaffCarFilters,
 } from '@car-marketplace/contract/catalog/records';
 import type { CarSort } from '@car-marketplace/contract/catalog/values';
-import { LRUCache } from 'lru-cache';
 
 import type { Platform } from '../platform/platform';
 import { invalidField } from '../platform/refusal';
@@ -14,11 +13,6 @@ import { cardOf, staffCardOf, type Listing } from './listing';
 import { ReadModel } from './readModel';
 import { cursorAt, positionIn } from './search/cursor';
 import { Speller } from './speller';
-
-const SERIALISED_CARDS = 40_000;
-
-const PAGE_START = Buffer.from('{"items":[');
-const COMMA = Buffer.from(',');
 
 interface Paging {
   sort: CarSort;
@@ -28,8 +22,6 @@ interface Paging {
 
 /** The cars as this node holds them in memory. For showing only: decisions read the locked row. */
 export class Catalog {
-  private readonly cards = new LRUCache<Listing, Buffer>({ max: SERIALISED_CARDS });
-
   private constructor(
     private readonly model: ReadModel,
     private readonly photoHosts: readonly string[],
@@ -62,25 +54,14 @@ export class Catalog {
   }
 
   cardJson(listing: Listing): Buffer {
-    let json = this.cards.get(listing);
-    if (!json) {
-      // `Buffer.from(text)` would cut it from a shared slab, and keep the whole slab alive.
-      const text = JSON.stringify(cardOf(listing, this.photoHosts));
-      json = Buffer.alloc(Buffer.byteLength(text), text);
-      this.cards.set(listing, json);
-    }
-    return json;
+    return Buffer.from(this.cardBytes(listing), 'latin1');
   }
 
   pageJson(query: CarFilters & Paging): Buffer {
     const { items, total, nextCursor } = this.page(query, 'listed');
-    const parts: Buffer[] = [PAGE_START];
-    for (const listing of items) {
-      if (parts.length > 1) parts.push(COMMA);
-      parts.push(this.cardJson(listing));
-    }
-    parts.push(Buffer.from(`],"total":${total},"nextCursor":${JSON.stringify(nextCursor)}}`));
-    return Buffer.concat(parts);
+    const cards = items.map(listing => this.cardBytes(listing)).join(',');
+    const page = `{"items":[${cards}],"total":${total},"nextCursor":${JSON.stringify(nextCursor)}}`;
+    return Buffer.from(page, 'latin1');
   }
 
   staffPage(query: StaffCarFilters & Paging) {
@@ -107,6 +88,13 @@ export class Catalog {
       const { items, total } = index.page(filters, { sort: 'newest', limit }, among);
       return { total, carIds: items.map(({ car }) => car.id) };
     };
+  }
+
+  private cardBytes(listing: Listing): string {
+    listing.cardBytes ??= Buffer.from(JSON.stringify(cardOf(listing, this.photoHosts))).toString(
+      'latin1',
+    );
+    return listing.cardBytes;
   }
 
   private page(query: StaffCarFilters & Paging, scope: 'listed' | 'all') {

@@ -13,6 +13,11 @@ export interface Listing {
   readonly historyVerdict: HistoryVerdict;
   readonly loanBlock: LoanBlock | null;
   readonly fromMonthlyRub: number | null;
+  /**
+   * Its card as UTF-8 JSON, kept from its first showing. One byte a character, because such
+   * strings are smaller than Buffers and join faster.
+   */
+  cardBytes: string | undefined;
 }
 
 export type MonthlyPayment = (car: CarRow) => number | null;
@@ -29,6 +34,7 @@ export function listingOf(
     historyVerdict: verdictOf(history, car.mileageKm, now),
     loanBlock,
     fromMonthlyRub: loanBlock === null ? monthlyPayment(car) : null,
+    cardBytes: undefined,
   };
 }
 

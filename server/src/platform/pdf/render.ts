@@ -8,7 +8,7 @@ let pool: Piscina<PdfDocument, Uint8Array> | undefined;
 
 function startPool(): Piscina<PdfDocument, Uint8Array> {
   const isSource = import.meta.url.endsWith('.ts');
-  return new Piscina({
+  const started = new Piscina<PdfDocument, Uint8Array>({
     filename: new URL(isSource ? 'pdf.worker.ts' : 'pdf.worker.js', import.meta.url).href,
     execArgv: isSource ? ['--import', 'tsx'] : [],
     // An idle thread gives its memory back, and never keeps the process alive.
@@ -18,6 +18,8 @@ function startPool(): Piscina<PdfDocument, Uint8Array> {
     maxThreads: 1,
     resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 },
   });
+  // A thread that fails between documents must not end the process. The next document reports it.
+  return started.on('error', () => undefined);
 }
 
 /** Draws a document on a worker thread. The first call starts the pool. */

@@ -4,20 +4,22 @@ import { z } from 'zod';
  * Why a field is wrong. A schema's message is one of these, so a form and the server's
  * `error.fields` say the same thing and the app words it in the user's language.
  */
-export type FieldProblem =
-  | 'required'
-  | 'invalid'
-  | 'too_small'
-  | 'too_big'
-  | 'too_short'
-  | 'too_long'
-  | 'invalid_phone'
-  | 'invalid_code'
-  | 'invalid_vin'
-  | 'invalid_amount'
-  | 'invalid_date'
-  | 'future_date'
-  | 'past_date';
+export const FIELD_PROBLEMS = [
+  'required',
+  'invalid',
+  'too_small',
+  'too_big',
+  'too_short',
+  'too_long',
+  'invalid_phone',
+  'invalid_code',
+  'invalid_vin',
+  'invalid_amount',
+  'invalid_date',
+  'future_date',
+  'past_date',
+] as const;
+export type FieldProblem = (typeof FIELD_PROBLEMS)[number];
 
 function problemOf(issue: z.core.$ZodRawIssue): FieldProblem {
   if (issue.input == null || issue.input === '') return 'required';

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { z } from 'zod';
 
+import { SetupError } from '../platform/setupError';
 import { TOKEN_ALGORITHMS, type TokenRules } from './accessToken';
 import { gostHash, gostVerifier } from './gost';
 import { type Portal, PORTAL_TIMEOUT_MS } from './portalClient';
@@ -57,7 +58,12 @@ export const portalSettings = z.object({
 type PortalSettings = z.output<typeof portalSettings>;
 
 function tokenKey(algorithm: TokenRules['algorithm'], certificate: X509Certificate): Verify {
-  return algorithm === 'RS256' ? rsaVerifier(certificate.publicKey) : gostVerifier(certificate);
+  try {
+    return algorithm === 'RS256' ? rsaVerifier(certificate.publicKey) : gostVerifier(certificate);
+  } catch (cause) {
+    const key = algorithm === 'RS256' ? 'an RSA key' : 'a GOST key on a CryptoPro curve';
+    throw new SetupError(`Each of ESIA_TOKEN_CERTIFICATES must hold ${key}`, { cause });
+  }
 }
 
 export function configuredPortal(settings: PortalSettings): Portal {

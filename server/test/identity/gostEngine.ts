@@ -8,10 +8,10 @@ export function openssl(command: string, ...args: string[]) {
 }
 
 /** A GOST key and its self-signed certificate, and the command that signs with them. */
-export function createGostCredentials(folder: string, name: string) {
+export function createGostCredentials(folder: string, name: string, curve = 'A') {
   const key = join(folder, `${name}.key`);
   const certificate = join(folder, `${name}.pem`);
-  openssl('genpkey', '-algorithm', 'gost2012_256', '-pkeyopt', 'paramset:A', '-out', key);
+  openssl('genpkey', '-algorithm', 'gost2012_256', '-pkeyopt', `paramset:${curve}`, '-out', key);
   openssl('req', '-new', '-x509', '-key', key, '-subj', `/CN=${name}`, '-out', certificate);
   const signing = ['-engine', 'gost', '-md_gost12_256', '-sign', key, '-out', '{out}', '{in}'];
   return { certificate, command: ['openssl', 'dgst', ...signing] };

@@ -20,11 +20,8 @@ describe("with OpenSSL's GOST engine", () => {
   const now = new Date();
   let ours, theirs, portal;
 
-  beforeEach(({ skip }) => {
-    skip(!hasGostEngine && !process.env.CI, 'needs the package libengine-gost-openssl');
-    ours = createGostCredentials(folder, 'client');
-    theirs = createGostCredentials(folder, 'portal');
-    portal = configuredPortal(
+  const portalTrusting = certificates =>
+    configuredPortal(
       portalSettings.parse({
         ESIA_URL: 'https://portal.invalid/',
         ESIA_CLIENT_ID: 'US',
@@ -32,9 +29,20 @@ describe("with OpenSSL's GOST engine", () => {
         ESIA_CERTIFICATE: ours.certificate,
         ESIA_SIGN_COMMAND: JSON.stringify(ours.command),
         ESIA_TOKEN_ALGORITHM: 'GOST3410_2012_256',
-        ESIA_TOKEN_CERTIFICATES: `${ours.certificate}, ${theirs.certificate}`,
+        ESIA_TOKEN_CERTIFICATES: certificates,
       }),
     );
+
+  beforeEach(({ skip }) => {
+    skip(!hasGostEngine && !process.env.CI, 'needs the package libengine-gost-openssl');
+    ours = createGostCredentials(folder, 'client');
+    theirs = createGostCredentials(folder, 'portal');
+    portal = portalTrusting(`${ours.certificate}, ${theirs.certificate}`);
+  });
+
+  it('a certificate on another curve is refused by the name of its setting', () => {
+    const { certificate } = createGostCredentials(folder, 'other', 'TCA');
+    expect(() => portalTrusting(certificate)).toThrow(/ESIA_TOKEN_CERTIFICATES.*CryptoPro curve/);
   });
 
   it('the stand-in accepts our signature and certificate hash', async () => {
@@ -74,6 +82,20 @@ describe("with OpenSSL's GOST engine", () => {
       '7',
     );
   });
+
+  it.each(['A', 'B', 'C', 'XA', 'XB'])(
+    'only a genuine signature passes on curve %s',
+    async curve => {
+      const { certificate, command } = createGostCredentials(folder, curve, curve);
+      const verify = gostVerifier(new X509Certificate(readFileSync(certificate)));
+      const signature = await programSigner({ command, reversed: false })('подпись');
+
+      expect(verify('подпись', signature)).toBe(true);
+      expect(verify('подпись.', signature)).toBe(false);
+      expect(verify('подпись', await portal.sign('подпись'))).toBe(false);
+      for (const byte of [0, 255]) expect(verify('подпись', Buffer.alloc(64, byte))).toBe(false);
+    },
+  );
 });
 
 describe('a signing program', () => {

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { get } from 'node:https';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 
 import Fastify from 'fastify';
 
@@ -63,7 +64,9 @@ export async function startPortal(folder: string) {
     /** Approves at the portal, then takes the redirect to a node, as the proxy would. */
     async approve(url: string, nodeUrl: string) {
       const [response] = await once(get(withChoice(url), { ca: cert }), 'response');
-      const { pathname, search } = new URL(response.resume().headers.location);
+      const body = await text(response);
+      if (!response.headers.location) throw new Error(`The portal did not redirect: ${body}`);
+      const { pathname, search } = new URL(response.headers.location);
       return closingMessage(nodeUrl + pathname + search);
     },
     close: () => server.close(),

@@ -43,7 +43,7 @@ async function lockAndClose(platform: Platform, tx: Transaction, lotId: string):
   if (lot.leaderId === null) {
     await releaseCar(platform, tx, car.id, lot.id);
   } else {
-    await holdCar(platform, tx, car.id, { kind: 'win', id: lot.id });
+    await holdCar(platform, tx, car, { kind: 'win', id: lot.id });
     await notify(platform, tx, await resultPushes(tx, { lot, car }));
   }
   await changeLot(platform, tx, lot, { outcome: lot.leaderId === null ? 'unsold' : 'won' });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { AuctionLot, LotForm } from '@car-marketplace/contract/auctions/records';
 
-import { holdCar } from '../catalog/holds';
+import { holdCar, lockCar } from '../catalog/holds';
 import { onlyRow } from '../platform/database/queries';
 import type { Transaction } from '../platform/database/types';
 import type { Platform } from '../platform/platform';
@@ -23,7 +23,7 @@ export async function openLot(
   if (endsAt <= startsAt) throw invalidField('endsAt', 'too_small', 'endsAt must follow startsAt');
 
   const id = randomUUID();
-  await holdCar(platform, tx, form.carId, { kind: 'lot', id });
+  await holdCar(platform, tx, await lockCar(tx, form.carId), { kind: 'lot', id });
   const opened = await tx
     .insert(lots)
     .values({ ...form, id, currentRub: form.startRub, startsAt, endsAt })

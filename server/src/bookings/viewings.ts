@@ -1,11 +1,12 @@
 import type { BookingForm } from '@car-marketplace/contract/bookings/records';
 import { OPEN_STATUSES } from '@car-marketplace/contract/bookings/rules';
 import type { HoldKind } from '@car-marketplace/contract/catalog/records';
-import { and, eq, gt, inArray, ne, not, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, not, or, sql } from 'drizzle-orm';
 
 import { lockCar } from '../catalog/holds';
 import { type CarRow, cars } from '../catalog/tables';
 import { notify } from '../notifications/notify';
+import { prepared } from '../platform/database/prepared';
 import { isAnyOf } from '../platform/database/queries';
 import type { Transaction } from '../platform/database/types';
 import type { Platform } from '../platform/platform';
@@ -30,22 +31,16 @@ export async function lockCarToView(tx: Transaction, form: BookingForm): Promise
   return car;
 }
 
-/** Cancels the coming viewings that these cars no longer allow. A car's own buyer keeps theirs. */
-export async function cancelVainViewings(
-  platform: Platform,
-  tx: Transaction,
-  carIds: string[],
-  buyers: BuyerLookups,
-): Promise<void> {
-  const vain = await tx
+const vainViewings = prepared('lock_vain_viewings', db =>
+  db
     .select({ viewing: bookings, car: cars })
     .from(bookings)
     .innerJoin(cars, eq(cars.id, bookings.carRef))
     .where(
       and(
-        isAnyOf(bookings.carRef, carIds),
+        isAnyOf(bookings.carRef, sql.placeholder('carIds')),
         inArray(bookings.status, OPEN_STATUSES),
-        gt(bookings.slotStart, platform.clock.now()),
+        gt(bookings.slotStart, sql.placeholder('now')),
         or(
           not(cars.listed),
           ne(cars.status, 'available'),
@@ -53,8 +48,17 @@ export async function cancelVainViewings(
         ),
       ),
     )
-    .for('no key update', { of: bookings });
+    .for('no key update', { of: bookings }),
+);
 
+/** Cancels the coming viewings that these cars no longer allow. A car's own buyer keeps theirs. */
+export async function cancelVainViewings(
+  platform: Platform,
+  tx: Transaction,
+  carIds: string[],
+  buyers: BuyerLookups,
+): Promise<void> {
+  const vain = await vainViewings(tx).execute({ carIds, now: platform.clock.now().toISOString() });
   for (const { viewing, car } of vain) {
     const buyerId = car.holdKind && car.holdId && (await buyers[car.holdKind]?.(tx, car.holdId));
     if (buyerId === viewing.userId && car.dealershipId === viewing.dealershipId) continue;

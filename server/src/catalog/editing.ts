@@ -7,7 +7,7 @@ import type { Transaction } from '../platform/database/types';
 import type { Platform } from '../platform/platform';
 import { Refusal } from '../platform/refusal';
 import { carsChanged, carsPublished } from './events';
-import { changeCar, isFree, lockCar } from './holds';
+import { isFree, lockCar } from './holds';
 import { newCar } from './newCar';
 import { isShownPhoto } from './photos';
 import { saleOf } from './sales';
@@ -24,8 +24,7 @@ export function publishCar(platform: Platform, speller: Speller, form: CarForm):
     const city = speller.spellCity(form.city ?? dealership.city);
     const car = newCar({ ...form, ...speller.spellCar(form), city }, platform.clock.now());
     await tx.insert(cars).values(car);
-    await platform.events.publish(tx, carsChanged, { carIds: [car.id] });
-    if (isFree(car)) await platform.events.publish(tx, carsPublished, { carIds: [car.id] });
+    await announce(platform, tx, car.id, isFree(car));
     return car.id;
   });
 }
@@ -45,7 +44,7 @@ export function editCar(
     const hasMoved = edited.dealershipId !== before.dealershipId;
     const home = hasMoved ? await readDealership(tx, edited.dealershipId) : before;
     const isRelisted = isFree(edited) && (!before.listed || before.status === 'sold');
-    await changeCar(platform, tx, before, {
+    const changes = {
       ...form,
       ...speller.spellCar(edited),
       city: speller.spellCity(form.city ?? home.city),
@@ -54,9 +53,20 @@ export function editCar(
       ...(isRelisted && { publishedAt: now }),
       // Otherwise its feed would undo what staff decided.
       ...(edited.listed !== before.listed && { feed: null }),
-    });
-    if (isRelisted) await platform.events.publish(tx, carsPublished, { carIds: [before.id] });
+    };
+    await tx.update(cars).set(changes).where(eq(cars.id, before.id));
+    await announce(platform, tx, before.id, isRelisted);
   });
+}
+
+async function announce(
+  { events }: Platform,
+  tx: Transaction,
+  carId: string,
+  isNewOnSale: boolean,
+) {
+  await events.publish(tx, carsChanged, { carIds: [carId] });
+  if (isNewOnSale) await events.publish(tx, carsPublished, { carIds: [carId] });
 }
 
 function refuseIfHeld(before: CarRow, edited: CarRow): void {

@@ -1,7 +1,7 @@
 import type { HoldKind } from '@car-marketplace/contract/catalog/records';
 import { eq, sql } from 'drizzle-orm';
 
-import { prepared } from '../platform/database/prepared';
+import { prepared, preparedUpdate } from '../platform/database/prepared';
 import type { Transaction } from '../platform/database/types';
 import type { Platform } from '../platform/platform';
 import { found, Refusal } from '../platform/refusal';
@@ -25,6 +25,13 @@ const carLock = prepared('lock_car', db =>
     .for('no key update'),
 );
 
+const carUpdate = preparedUpdate('change_car', cars, (db, set) =>
+  db
+    .update(cars)
+    .set(set)
+    .where(eq(cars.id, sql.placeholder('carId'))),
+);
+
 /** The car, locked until the transaction ends. Lock it before any row that refers to it. */
 export async function lockCar(tx: Transaction, carId: string): Promise<CarRow> {
   const [car] = await carLock(tx).execute({ carId });
@@ -37,11 +44,10 @@ export function isFree(car: CarRow): boolean {
 }
 
 /**
- * Takes a car's one hold; a holder may also change the kind of its own, as a lot does when it is
- * won. A car stays available during its lot. A win or a loan reserves it.
+ * Takes a locked car's one hold; a holder may also change the kind of its own, as a lot does when it
+ * is won. A car stays available during its lot. A win or a loan reserves it.
  */
-export async function holdCar(platform: Platform, tx: Transaction, carId: string, hold: Hold) {
-  const car = await lockCar(tx, carId);
+export async function holdCar(platform: Platform, tx: Transaction, car: CarRow, hold: Hold) {
   if (!isFree(car) && car.holdId !== hold.id) {
     throw new Refusal('car_unavailable', 'The car is no longer available');
   }
@@ -77,12 +83,12 @@ export async function sellCar(
 }
 
 /** Changes a car that the transaction has locked, and says so. */
-export async function changeCar(
+async function changeCar(
   platform: Platform,
   tx: Transaction,
   { id }: CarRow,
   changes: Partial<CarRow>,
 ): Promise<void> {
-  await tx.update(cars).set(changes).where(eq(cars.id, id));
+  await carUpdate(tx, changes, { carId: id });
   await platform.events.publish(tx, carsChanged, { carIds: [id] });
 }

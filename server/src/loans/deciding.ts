@@ -41,7 +41,11 @@ export function quoteCar(
   now: Date,
 ): Quote {
   if (loanBlock) throw carRefusal(loanBlock);
-  const terms = { ...advertisedTerms(car.priceRub), ...wanted };
+  const advertised = advertisedTerms(car.priceRub);
+  const terms = {
+    downPaymentRub: wanted.downPaymentRub ?? advertised.downPaymentRub,
+    termMonths: wanted.termMonths ?? advertised.termMonths,
+  };
   requireDownPayment(terms, car.priceRub);
   return quoteFor(programmes, requestFor(car, terms, now));
 }

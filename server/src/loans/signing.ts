@@ -85,7 +85,7 @@ async function signLocked(step: Step, buyer: Buyer, form: SignatureForm): Promis
     handoverStatus: 'pending',
   });
   // Reserving the car expires every application for it that is still open.
-  await holdCar(platform, tx, car.id, { kind: 'loan', id: loan.id });
+  await holdCar(platform, tx, car, { kind: 'loan', id: loan.id });
   return signed;
 }
 

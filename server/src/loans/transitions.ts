@@ -5,8 +5,9 @@ import {
   type LoanStatus,
 } from '@car-marketplace/contract/loans/records';
 import { millisecondsInDay } from 'date-fns/constants';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
+import { preparedUpdate } from '../platform/database/prepared';
 import type { Transaction } from '../platform/database/types';
 import { Refusal } from '../platform/refusal';
 import { type Loan, loanEvents, loans } from './tables';
@@ -61,6 +62,21 @@ function isStatus(type: string): type is LoanStatus {
   return type in TRANSITIONS;
 }
 
+const THIS_LOAN = eq(loans.id, sql.placeholder('loanId'));
+
+const change = preparedUpdate('change_loan', loans, (db, set) =>
+  db.update(loans).set(set).where(THIS_LOAN),
+);
+
+const changeAndLog = preparedUpdate('change_and_log_loan', loans, (db, set) => {
+  const logged = db.$with('logged', {}).as(sql`
+    insert into ${loanEvents} (loan_id, type, reason, staff_id, at)
+    select ${sql.placeholder('loanId')}::uuid, *
+    from json_to_recordset(${sql.placeholder('happenings')}::text::json)
+      as happening(type text, reason text, "staffId" uuid, at timestamptz)`);
+  return db.with(logged).update(loans).set(set).where(THIS_LOAN);
+});
+
 /**
  * Changes a locked application and logs why, in one statement. An event that is named after a status
  * is a move to it, and is the only way to make one.
@@ -77,18 +93,17 @@ export async function record(
     requireMove({ status, reason: loan.reason }, type);
     status = type;
   }
-  const events = happenings.map(happening => ({ ...happening, loanId: loan.id }));
-  await tx
-    .with(tx.$with('logged').as(tx.insert(loanEvents).values(events)))
-    .update(loans)
-    .set({ ...changes, status })
-    .where(eq(loans.id, loan.id));
+  await changeAndLog(
+    tx,
+    { ...changes, status },
+    { loanId: loan.id, happenings: JSON.stringify(happenings) },
+  );
   return { ...loan, ...changes, status };
 }
 
 /** Changes what is no event in the application's life. */
 export async function amend(tx: Transaction, loan: Loan, changes: LoanChanges): Promise<Loan> {
-  await tx.update(loans).set(changes).where(eq(loans.id, loan.id));
+  await change(tx, changes, { loanId: loan.id });
   return { ...loan, ...changes };
 }
 

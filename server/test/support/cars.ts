@@ -1,4 +1,4 @@
-import { holdCar } from '../../src/catalog/holds';
+import { holdCar, lockCar } from '../../src/catalog/holds';
 import { ok } from './client';
 
 export const MOSCOW_DEALERSHIP = '00000000-0000-4000-8000-000000000001';
@@ -31,6 +31,8 @@ export const searchCars = (client, query = {}, path = '/cars') =>
 
 /** Takes a car's hold as a loan or an auction would. Resolves to the holder's id. */
 export async function hold({ platform }, carId, kind, id = crypto.randomUUID()) {
-  await platform.transaction(tx => holdCar(platform, tx, carId, { kind, id }));
+  await platform.transaction(async tx =>
+    holdCar(platform, tx, await lockCar(tx, carId), { kind, id }),
+  );
   return id;
 }

@@ -5,12 +5,19 @@ import { sql } from 'drizzle-orm';
 import pg from 'pg';
 
 import type { Logger } from '../log';
+import { prepared } from './prepared';
 import type { Relay } from './types';
 
 const CHANNEL = 'events';
 const RECONNECT_MS = 500;
 // NOTIFY refuses 8,000 bytes. A transaction's notifications arrive together and in order.
 const PART = /.{1,7000}/g;
+
+const notifyEach = prepared('notify_each', db =>
+  db
+    .select({ sent: sql`pg_notify(${CHANNEL}, payload)` })
+    .from(sql`unnest(${sql.placeholder('payloads')}::text[]) as payload`),
+);
 
 /** Events between nodes, over LISTEN and NOTIFY. */
 export function createRelay(
@@ -42,11 +49,8 @@ export function createRelay(
   return {
     async send(tx, message) {
       const parts = Buffer.from(message).toString('base64').match(PART) ?? [];
-      const notifications = parts.map(
-        (part, index) =>
-          sql`pg_notify(${CHANNEL}, ${`${nodeId} ${parts.length - 1 - index} ${part}`})`,
-      );
-      await tx.execute(sql`select ${sql.join(notifications, sql`, `)}`);
+      const payloads = parts.map((part, index) => `${nodeId} ${parts.length - 1 - index} ${part}`);
+      await notifyEach(tx).execute({ payloads });
     },
 
     async listen(onMessage, onGap) {

@@ -21,15 +21,11 @@ const SORTS: Record<CarSort, [Measure, step: 1 | -1]> = {
   mileage_asc: ['mileage', 1],
 };
 
-/** Up to this many matches, sorting them beats walking a presorted order. */
-const FEW_MATCHES = 128;
-
 /** A bound on the sorted number lets a first page skip the cars that lie before it. */
-function startOf(sort: CarSort, { priceMin, priceMax, yearMax }: StaffCarFilters) {
-  if (sort === 'price_asc' && priceMin !== undefined) return { value: priceMin, id: '' };
-  if (sort === 'price_desc' && priceMax !== undefined) return { value: priceMax + 1, id: '' };
-  if (sort === 'year_desc' && yearMax !== undefined) return { value: yearMax + 1, id: '' };
-  return undefined;
+function boundOf(sort: CarSort, filters: StaffCarFilters): number | undefined {
+  if (sort === 'price_asc') return filters.priceMin;
+  if (sort === 'price_desc') return filters.priceMax;
+  return sort === 'year_desc' ? filters.yearMax : undefined;
 }
 
 interface PageRequest {
@@ -53,6 +49,7 @@ export class CarIndex {
   private readonly slotByVin = new Map<string, number>();
   private readonly everySlot = new TypedFastBitSet();
   private readonly listedSlots = new TypedFastBitSet();
+  private readonly scratch = new TypedFastBitSet();
   private readonly postings = new Postings();
   private readonly vocabulary = new Vocabulary();
   private readonly orders: Record<Measure, Ordering<Listing>> = {
@@ -92,21 +89,21 @@ export class CarIndex {
 
   slotsOnSale(ids: Iterable<string>): TypedFastBitSet {
     const slots = new TypedFastBitSet([...ids].flatMap(id => this.slotById.get(id) ?? []));
-    return this.matching({ listed: true, status: 'available' }, slots);
+    return this.narrow(slots, { listed: true, status: 'available' });
   }
 
   page(filters: StaffCarFilters, request: PageRequest, among: TypedFastBitSet): ListingPage {
-    const matches = this.matching(filters, among);
+    const { sort, limit, after } = request;
+    const matches = this.narrow(this.scratchCopyOf(among), filters);
     const total = matches.size();
-    const [measure, step] = SORTS[request.sort];
+    const [measure, step] = SORTS[sort];
     const order = this.orders[measure];
-    const take = total <= FEW_MATCHES ? 'takeFew' : 'take';
-    const after = request.after ?? startOf(request.sort, filters);
-    const slots = order[take](matches, step, after, request.limit + 1);
-    const last = slots.length > request.limit ? slots[request.limit - 1] : undefined;
+    const walk = after ? order.walkPast(after, step) : order.walkFrom(boundOf(sort, filters), step);
+    const slots = total > 0 ? order.ranking().take(matches, total, walk, limit + 1) : [];
+    const last = slots.length > limit ? slots[limit - 1] : undefined;
     return {
       items: slots
-        .slice(0, request.limit)
+        .slice(0, limit)
         .map(slot => this.listings[slot])
         .filter(listing => listing !== undefined),
       total,
@@ -114,8 +111,15 @@ export class CarIndex {
     };
   }
 
-  private matching(filters: StaffCarFilters, among: TypedFastBitSet): TypedFastBitSet {
-    const matches = among.clone();
+  /** Good until the next query. Allocating a bitset costs more than most queries do. */
+  private scratchCopyOf({ words }: TypedFastBitSet): TypedFastBitSet {
+    if (this.scratch.words.length === words.length) this.scratch.words.set(words);
+    else this.scratch.words = words.slice();
+    return this.scratch;
+  }
+
+  /** Removes from `matches` the cars that fail a filter. */
+  private narrow(matches: TypedFastBitSet, filters: StaffCarFilters): TypedFastBitSet {
     for (const label of wantedLabels(filters, this.directory)) {
       matches.intersection(this.postings.bearing(label));
     }

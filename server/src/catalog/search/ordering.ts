@@ -1,8 +1,7 @@
-import { TypedFastBitSet } from 'typedfastbitset';
+import type { TypedFastBitSet } from 'typedfastbitset';
 
 import { countLeading } from './binarySearch';
-
-const CHECKPOINTS = 128;
+import { Ranking, type Walk } from './ranking';
 
 /** A place in an order: ties on the value are broken by the car's id. */
 export interface Position {
@@ -14,8 +13,7 @@ export interface Position {
 export class Ordering<T> {
   private readonly values: number[] = [];
   private slots = new Uint32Array();
-  /** The slots before every `stride`th place. Built on first use after a change. */
-  private checkpoints: TypedFastBitSet[] = [];
+  private ranked: Ranking | undefined;
 
   /** `ids` is the index's own list of car ids by slot. */
   constructor(
@@ -33,50 +31,37 @@ export class Ordering<T> {
     this.removePlaces(leaving.sort((a, b) => a - b));
     for (const { slot, item } of moved) this.values[slot] = this.measure(item);
     this.insertSlots(moved.map(({ slot }) => slot).sort(this.compareSlots));
-    this.checkpoints = [];
+    this.ranked = undefined;
   }
 
   positionOf(slot: number): Position {
     return { value: this.values[slot] ?? 0, id: this.ids[slot] ?? '' };
   }
 
+  /** Built on first use after a change. */
+  ranking(): Ranking {
+    return (this.ranked ??= new Ranking(this.slots, this.values));
+  }
+
   /** Removes from `matches` every slot whose value is outside the bounds. */
   keepBetween(matches: TypedFastBitSet, min: number | undefined, max: number | undefined): void {
-    const stride = Math.ceil(this.slots.length / CHECKPOINTS) || 1;
-    if (min !== undefined) {
-      const start = this.countBefore({ value: min, id: '' });
-      const checkpoint = Math.floor(start / stride);
-      matches.difference(this.checkpoint(checkpoint, stride));
-      this.dropPlaces(matches, checkpoint * stride, start);
-    }
-    if (max !== undefined) {
-      const end = this.countBefore({ value: max + 1, id: '' });
-      const checkpoint = Math.ceil(end / stride);
-      matches.intersection(this.checkpoint(checkpoint, stride));
-      this.dropPlaces(matches, end, Math.min(checkpoint * stride, this.slots.length));
-    }
+    if (min !== undefined) this.ranking().keepFrom(matches, min);
+    if (max !== undefined) this.ranking().keepUpTo(matches, max);
   }
 
-  /** Up to `count` of the matches, from just past `after`, going up (1) or down (-1). */
-  take(matches: TypedFastBitSet, step: 1 | -1, after: Position | undefined, count: number) {
-    const { slots } = this;
-    const taken: number[] = [];
-    let place = step === 1 ? 0 : slots.length - 1;
-    if (after) place = step === 1 ? this.countBefore(after, true) : this.countBefore(after) - 1;
-    for (; place >= 0 && place < slots.length && taken.length < count; place += step) {
-      const slot = slots[place] ?? 0;
-      if (matches.has(slot)) taken.push(slot);
-    }
-    return taken;
+  walkPast(position: Position, step: Walk['step']): Walk {
+    const from = step === 1 ? this.countBefore(position, true) : this.countBefore(position) - 1;
+    return { from, step };
   }
 
-  /** The same as `take`, and quicker for a few matches, since it does not walk the whole order. */
-  takeFew(matches: TypedFastBitSet, step: 1 | -1, after: Position | undefined, count: number) {
-    return matches
-      .array()
-      .filter(slot => !after || this.compare(slot, after.value, after.id) * step > 0)
-      .sort((a, b) => this.compareSlots(a, b) * step)
-      .slice(0, count);
+  /** From the first slot within `bound`, or from the very first. */
+  walkFrom(bound: number | undefined, step: Walk['step']): Walk {
+    if (bound === undefined) return { from: step === 1 ? 0 : this.slots.length - 1, step };
+    const ranking = this.ranking();
+    return {
+      from: step === 1 ? ranking.countBelow(bound) : ranking.countBelow(bound + 1) - 1,
+      step,
+    };
   }
 
   private compare(slot: number, value: number, id: string): number {
@@ -93,11 +78,6 @@ export class Ordering<T> {
     const { slots } = this;
     const limit = Number(inclusive);
     return countLeading(slots.length, place => this.compare(slots[place] ?? 0, value, id) < limit);
-  }
-
-  private dropPlaces(matches: TypedFastBitSet, from: number, to: number): void {
-    const { slots } = this;
-    for (let place = from; place < to; place++) matches.remove(slots[place] ?? 0);
   }
 
   private removePlaces(places: number[]): void {
@@ -118,14 +98,5 @@ export class Ordering<T> {
     });
     merged.set(this.slots.subarray(copied), copied + sorted.length);
     this.slots = merged;
-  }
-
-  private checkpoint(index: number, stride: number): TypedFastBitSet {
-    const built = this.checkpoints[index];
-    if (built) return built;
-    const before = index === 0 ? new TypedFastBitSet() : this.checkpoint(index - 1, stride).clone();
-    const since = Math.max(0, index - 1) * stride;
-    for (const slot of this.slots.subarray(since, index * stride)) before.add(slot);
-    return (this.checkpoints[index] = before);
   }
 }

@@ -72,7 +72,7 @@ function wireCars({ platform, router, catalog }: Shared): void {
   photoRoutes(router, platform);
   erasePhotosWithAccounts(platform);
   historyRoutes(router, platform);
-  carHistoryRoutes(router, platform);
+  carHistoryRoutes(router, platform, catalog);
 }
 
 function wireLoans({ platform, router, catalog }: Shared, portal: Portal): void {

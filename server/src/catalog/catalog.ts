@@ -7,6 +7,7 @@ import type {
 } from '@car-marketplace/contract/catalog/records';
 import type { CarSort } from '@car-marketplace/contract/catalog/values';
 
+import { type JsonBytes, jsonBytes } from '../platform/http/replies';
 import type { Platform } from '../platform/platform';
 import { invalidField } from '../platform/refusal';
 import { cardOf, staffCardOf, type Listing } from './listing';
@@ -53,15 +54,16 @@ export class Catalog {
     if (carIds.length > 0) await this.model.refresh(carIds);
   }
 
-  cardJson(listing: Listing): Buffer {
-    return Buffer.from(this.cardBytes(listing), 'latin1');
+  cardJson(listing: Listing): JsonBytes {
+    return (listing.cardJson ??= jsonBytes(cardOf(listing, this.photoHosts)));
   }
 
-  pageJson(query: CarFilters & Paging): Buffer {
+  pageJson(query: CarFilters & Paging): JsonBytes {
     const { items, total, nextCursor } = this.page(query, 'listed');
-    const cards = items.map(listing => this.cardBytes(listing)).join(',');
-    const page = `{"items":[${cards}],"total":${total},"nextCursor":${JSON.stringify(nextCursor)}}`;
-    return Buffer.from(page, 'latin1');
+    // Unlike `join`, adding copies nothing until the page is sent.
+    let cards = '';
+    for (const listing of items) cards += (cards && ',') + this.cardJson(listing);
+    return `{"items":[${cards}],"total":${total},"nextCursor":${JSON.stringify(nextCursor)}}` as JsonBytes;
   }
 
   staffPage(query: StaffCarFilters & Paging) {
@@ -88,13 +90,6 @@ export class Catalog {
       const { items, total } = index.page(filters, { sort: 'newest', limit }, among);
       return { total, carIds: items.map(({ car }) => car.id) };
     };
-  }
-
-  private cardBytes(listing: Listing): string {
-    listing.cardBytes ??= Buffer.from(JSON.stringify(cardOf(listing, this.photoHosts))).toString(
-      'latin1',
-    );
-    return listing.cardBytes;
   }
 
   private page(query: StaffCarFilters & Paging, scope: 'listed' | 'all') {

@@ -2,6 +2,7 @@ import type { Car, LoanBlock, StaffCar } from '@car-marketplace/contract/catalog
 import type { HistoryVerdict } from '@car-marketplace/contract/history/verdicts';
 
 import { verdictOf, type HistoryDigest } from '../history/digest';
+import type { JsonBytes } from '../platform/http/replies';
 import { loanBlockOf } from './loanBlock';
 import { isShownPhoto, placeholderOf } from './photos';
 import type { CarRow } from './tables';
@@ -13,11 +14,8 @@ export interface Listing {
   readonly historyVerdict: HistoryVerdict;
   readonly loanBlock: LoanBlock | null;
   readonly fromMonthlyRub: number | null;
-  /**
-   * Its card as UTF-8 JSON, kept from its first showing. One byte a character, because such
-   * strings are smaller than Buffers and join faster.
-   */
-  cardBytes: string | undefined;
+  /** Its card, kept from its first showing. */
+  cardJson: JsonBytes | undefined;
 }
 
 export type MonthlyPayment = (car: CarRow) => number | null;
@@ -34,7 +32,7 @@ export function listingOf(
     historyVerdict: verdictOf(history, car.mileageKm, now),
     loanBlock,
     fromMonthlyRub: loanBlock === null ? monthlyPayment(car) : null,
-    cardBytes: undefined,
+    cardJson: undefined,
   };
 }
 

@@ -5,7 +5,7 @@ import type { Catalog } from '../catalog/catalog';
 import type { IdentitySignIns } from '../identity/signIn';
 import type { ActiveProgrammes } from '../lenders/programmes';
 import type { Caller } from '../platform/http/caller';
-import { SerialisedJson } from '../platform/http/replies';
+import { jsonBytes, SerialisedJson } from '../platform/http/replies';
 import type { Router } from '../platform/http/router';
 import type { Platform } from '../platform/platform';
 import { found } from '../platform/refusal';
@@ -46,7 +46,7 @@ function guestRoutes(router: Router, { clock, keys }: Platform, sources: LoanSou
   router.handle(loanEndpoints.quote, async ({ params, query }) => {
     const listing = found(sources.catalog.listed(params.id), 'car');
     const quote = quoteCar(listing, query, await sources.activeProgrammes(), clock.now());
-    return new SerialisedJson(JSON.stringify(quote));
+    return new SerialisedJson(jsonBytes(quote));
   });
   router.handle(loanEndpoints.consents, () => ({ items: CONSENT_TEXTS }));
   router.handle(loanEndpoints.evidenceKey, ({ query }) => {

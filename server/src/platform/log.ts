@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as fileDestination, pino, type DestinationStream, type Logger } from 'pino';
 
 export type { Logger };
 
@@ -12,6 +12,11 @@ function withoutValues(error: unknown): unknown {
   const { name, message, stack, cause } = error;
   const code = 'code' in error ? error.code : undefined;
   return { name, message, code, stack, cause: withoutValues(cause) };
+}
+
+/** Standard output, written in batches: a write for each request would cost more than the request. */
+export function batchedOutput(): DestinationStream {
+  return fileDestination({ sync: false, minLength: 12 * 1024, periodicFlush: 100 });
 }
 
 export function createLog(level: string, destination?: DestinationStream): Logger {

@@ -1,7 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { SERVER_TIME_HEADER } from '@car-marketplace/contract/headers';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { ok, outcome } from '../support/client';
-import { useServer } from '../support/server';
+import { startServer, useServer } from '../support/server';
 
 const server = useServer();
 
@@ -26,6 +27,26 @@ describe('the API', () => {
     expect((await server.guest.post('/auth/refresh')).body.error.fields).toEqual({
       refreshToken: 'required',
     });
+  });
+
+  it('gives an answer and a refusal the same headers', async () => {
+    for (const path of ['/cars', '/nowhere']) {
+      expect(Object.fromEntries((await server.guest.get(path)).headers)).toMatchObject({
+        'cache-control': 'no-store',
+        'x-content-type-options': 'nosniff',
+        'x-request-id': expect.stringMatching(/^[\w-]{36}$/),
+        [SERVER_TIME_HEADER]: expect.stringMatching(/^\d{13}$/),
+      });
+    }
+  });
+
+  it('counts an address’s requests before it looks their tokens up', async () => {
+    const config = { trustedProxies: ['127.0.0.1'], requestsPerMinutePerAddress: 1 };
+    const limited = await startServer({ config });
+    onTestFinished(() => limited.close());
+    const stranger = { 'x-forwarded-for': '192.0.2.1', authorization: 'Bearer made-up' };
+    expect(await outcome(limited.guest.get('/me', stranger))).toBe('401 unauthenticated');
+    expect(await outcome(limited.guest.get('/me', stranger))).toBe('429 rate_limited');
   });
 
   it('logs the route of a request, and not its address', async () => {

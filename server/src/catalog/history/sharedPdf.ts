@@ -1,16 +1,17 @@
 import { historyPdfBlocks } from '../../history/pdf/blocks';
 import { kilometres } from '../../history/pdf/wording';
+import { readReport } from '../../history/reading';
 import type { Download } from '../../platform/http/replies';
 import { renderPdf } from '../../platform/pdf/render';
 import type { Platform } from '../../platform/platform';
 import { rateLimited } from '../../platform/refusal';
-import { readCarHistory } from './reportCache';
+import type { CarRow } from '../tables';
 
 /** Guests share the drawing threads with loan contracts, which must never queue behind many. */
 const MAX_DRAWN_AT_ONCE = 8;
 
-async function drawReport(platform: Platform, carId: string): Promise<Download> {
-  const { car, report } = await readCarHistory(platform, carId);
+async function drawReport({ db, clock }: Platform, car: CarRow): Promise<Download> {
+  const report = await readReport(db, car, clock.now());
   const name = `${car.make} ${car.model}, ${car.year}`;
   const bytes = await renderPdf({
     title: `История автомобиля: ${name}`,
@@ -25,13 +26,13 @@ async function drawReport(platform: Platform, carId: string): Promise<Download> 
   return { bytes, fileName: `history-${car.vin ?? car.id}.pdf` };
 }
 
-export function shareReports(platform: Platform): (carId: string) => Promise<Download> {
+export function shareReports(platform: Platform): (car: CarRow) => Promise<Download> {
   let drawing = 0;
-  return async carId => {
+  return async car => {
     if (drawing >= MAX_DRAWN_AT_ONCE) throw rateLimited('Too many reports are being drawn', 2);
     drawing++;
     try {
-      return await drawReport(platform, carId);
+      return await drawReport(platform, car);
     } finally {
       drawing--;
     }

@@ -10,6 +10,7 @@ import type { Platform } from '../platform';
 import { invalidField, LastingRefusal, Refusal } from '../refusal';
 import { idempotentWrites } from '../tables';
 import type { Caller } from './caller';
+import { type JsonBytes, jsonBytes } from './replies';
 
 const KEY = /^[\x21-\x7e]{1,200}$/;
 const KEPT_HOURS = 24;
@@ -19,9 +20,9 @@ function hashOf({ method, url, body }: FastifyRequest): string {
   return createHash('sha256').update(`${method} ${url} `).update(content).digest('base64');
 }
 
-function replay(json: Buffer): Buffer {
+function replay(json: Buffer): JsonBytes {
   const refused = errorReply.safeParse(JSON.parse(json.toString())).data;
-  if (!refused) return json;
+  if (!refused) return json.toString('latin1') as JsonBytes;
   const { code, message, ...particulars } = refused.error;
   throw new Refusal(code as ErrorCode, message, particulars);
 }
@@ -34,8 +35,8 @@ export async function writeOnce(
   { db, keys, clock }: Platform,
   { userId }: Caller,
   request: FastifyRequest,
-  write: () => Promise<string | Buffer>,
-): Promise<string | Buffer> {
+  write: () => Promise<JsonBytes>,
+): Promise<JsonBytes> {
   const key = String(request.headers[IDEMPOTENCY_HEADER]);
   if (!KEY.test(key)) {
     throw invalidField(IDEMPOTENCY_HEADER, 'invalid', 'A key is 1 to 200 visible ASCII characters');
@@ -64,13 +65,13 @@ export async function writeOnce(
     );
   }
 
-  const keep = (reply: string | Buffer) =>
+  const keep = (reply: JsonBytes) =>
     db
       .update(idempotentWrites)
-      .set({ sealedReply: keys.seal(reply, owner) })
+      .set({ sealedReply: keys.seal(Buffer.from(reply, 'latin1'), owner) })
       .where(thisWrite);
   const json = await write().catch(async (error: unknown) => {
-    if (error instanceof LastingRefusal) await keep(JSON.stringify(error.toReply()));
+    if (error instanceof LastingRefusal) await keep(jsonBytes(error.toReply()));
     else if (error instanceof Refusal) await db.delete(idempotentWrites).where(thisWrite);
     throw error;
   });

@@ -15,7 +15,14 @@ import { Refusal } from '../refusal';
 import type { Caller, Identify } from './caller';
 import { compiled } from './compiled';
 import { writeOnce } from './idempotency';
-import { SerialisedJson, type Download } from './replies';
+import {
+  type Download,
+  type JsonBytes,
+  jsonBytes,
+  sendFile,
+  sendJson,
+  SerialisedJson,
+} from './replies';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -45,7 +52,6 @@ type Answer<E extends Endpoint> = E extends { download: object }
 
 type Handler<E extends Endpoint> = (call: Call<E>) => Answer<E> | Promise<Answer<E>>;
 
-const JSON_TYPE = 'application/json; charset=utf-8';
 const NO_REPLY = z.object({});
 
 function bearerToken(request: FastifyRequest): string {
@@ -80,15 +86,9 @@ function schemaOf({
 }
 
 /** Parsing drops whatever the contract does not name, so a stray column cannot leak. */
-function toJson(endpoint: Endpoint, answer: unknown): string | Buffer {
-  if (answer instanceof SerialisedJson) return answer.json;
-  return JSON.stringify(endpoint.reply ? compiled(endpoint.reply).parse(answer) : {});
-}
-
-function sendFile(reply: FastifyReply, contentType: string, file: Download): FastifyReply {
-  if (file.fileName) reply.header('content-disposition', `attachment; filename="${file.fileName}"`);
-  if (file.cacheControl) reply.header('cache-control', file.cacheControl);
-  return reply.type(contentType).send(file.bytes);
+function toJson(endpoint: Endpoint, answer: unknown): JsonBytes {
+  if (answer instanceof SerialisedJson) return answer.bytes;
+  return jsonBytes(endpoint.reply ? compiled(endpoint.reply).parse(answer) : {});
 }
 
 /** Serves the contract's endpoints: access, validation, idempotency and the reply. */
@@ -122,14 +122,16 @@ export class Router {
 
       const run = async () => toJson(endpoint, await answer());
       const isKeyed = caller && method !== 'GET' && IDEMPOTENCY_HEADER in request.headers;
-      const json = await (isKeyed ? writeOnce(this.platform, caller, request, run) : run());
-      // Returned rather than sent: awaiting a reply adds stream listeners to every request.
-      reply.type(JSON_TYPE);
-      return json;
+      sendJson(
+        reply,
+        await (isKeyed ? writeOnce(this.platform, caller, request, run) : run()),
+        this.platform.clock,
+      );
     };
 
-    // Before the body is read, so that a stranger cannot make us take in a large upload.
-    const onRequest = async (request: FastifyRequest) => {
+    // After the limit by address, and before the body is read, so that a stranger can neither flood
+    // the database nor make us take in a large upload.
+    const preParsing = async (request: FastifyRequest) => {
       request.caller = await this.admit(request, access);
       // A file is known by its bytes, and Fastify would refuse a malformed type.
       if (upload) delete request.headers['content-type'];
@@ -147,7 +149,7 @@ export class Router {
         url: path,
         schema: schemaOf(endpoint),
         bodyLimit: upload?.maxBytes,
-        onRequest: access === 'guest' ? [] : [onRequest],
+        preParsing: access === 'guest' ? [] : [preParsing],
         handler: respond,
       });
       done();

@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { SERVER_TIME_HEADER } from '@car-marketplace/contract/headers';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import type { z } from 'zod';
 
 import { isExemptFromAddressLimits } from '../config';
 import type { Platform } from '../platform';
 import { rateLimited, Refusal } from '../refusal';
-import { compiled } from './compiled';
 import { replyWithError } from './errors';
 import { forgetOldWrites } from './idempotency';
-import { validatePart } from './validation';
+import { standardHeaders } from './replies';
+import { validatorOf } from './validation';
 
 const MAX_JSON_BYTES = 1024 * 1024;
 
@@ -29,9 +27,7 @@ export async function createHttpServer(platform: Platform): Promise<FastifyInsta
     frameworkErrors: replyWithError,
   });
 
-  fastify.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => value => ({
-    value: validatePart(compiled(schema), httpPart, value),
-  }));
+  fastify.setValidatorCompiler(validatorOf);
   // The router serialises. Reply schemas are on the routes for OpenAPI alone.
   fastify.setSerializerCompiler(() => JSON.stringify);
   fastify.setErrorHandler(replyWithError);
@@ -39,18 +35,16 @@ export async function createHttpServer(platform: Platform): Promise<FastifyInsta
     throw new Refusal('not_found', 'No such route');
   });
 
-  fastify.addHook('onRequest', (request, reply, done) => {
-    reply.headers({
-      'cache-control': 'no-store',
-      'x-content-type-options': 'nosniff',
-      'x-request-id': request.id,
-      [SERVER_TIME_HEADER]: clock.now().getTime(),
-    });
+  fastify.addHook('onSend', (_request, reply, _payload, done) => {
+    for (const [name, value] of Object.entries(standardHeaders(reply, clock))) {
+      if (!reply.hasHeader(name)) reply.header(name, value);
+    }
     done();
   });
   fastify.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
+    const ms = Math.round(reply.elapsedTime * 100) / 100;
     // The route's pattern, because a URL may carry a phone, a place or a portal code.
-    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms: reply.elapsedTime });
+    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms });
     done();
   });
 

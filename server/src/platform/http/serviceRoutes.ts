@@ -7,7 +7,7 @@ import { serviceEndpoints } from '@car-marketplace/contract/service';
 
 import { version } from '../../../../package.json';
 import type { Platform } from '../platform';
-import { SerialisedJson } from './replies';
+import { jsonBytes, SerialisedJson } from './replies';
 import type { Router } from './router';
 
 /** Readiness and the API's description. Call it first: OpenAPI lists the routes added after it. */
@@ -23,10 +23,7 @@ export async function serviceRoutes(router: Router, { db }: Platform): Promise<v
   });
   await fastify.register(swaggerUi, { routePrefix: '/docs', staticCSP: true });
 
-  router.handle(
-    serviceEndpoints.openApi,
-    () => new SerialisedJson(JSON.stringify(fastify.swagger())),
-  );
+  router.handle(serviceEndpoints.openApi, () => new SerialisedJson(jsonBytes(fastify.swagger())));
   router.handle(serviceEndpoints.health, async () => {
     await db.execute(sql`select 1`);
     return { status: 'ready' as const };

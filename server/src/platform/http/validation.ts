@@ -1,7 +1,9 @@
 import { pinpoint } from '@car-marketplace/contract/validation';
+import type { FastifySchemaCompiler } from 'fastify';
 import type { z } from 'zod';
 
 import { invalidField, Refusal } from '../refusal';
+import { compiled } from './compiled';
 
 const MAX_REPORTED_FIELDS = 20;
 
@@ -29,21 +31,38 @@ export function parseJsonFile(bytes: Buffer): unknown {
   }
 }
 
-/** Validates one part of a request for Fastify. */
-export function validatePart(schema: z.ZodType, part: string | undefined, value: unknown): unknown {
-  if (part === 'querystring') {
-    // `?priceMax=` is how a form says "not set".
-    const query = value as Record<string, unknown>;
-    for (const name in query) if (query[name] === '') Reflect.deleteProperty(query, name);
-    return validated(schema, query);
-  }
-  try {
-    return validated(schema, value ?? {});
-  } catch (error) {
-    const isMalformedId =
-      part === 'params' &&
-      error instanceof Refusal &&
-      Object.keys(error.particulars.fields ?? {}).some(name => /^id$|Id$/.test(name));
-    throw isMalformedId ? new Refusal('not_found', 'No such record') : error;
-  }
+/**
+ * Every parameter is present in the result, undefined if it was not given. Queries of one shape are
+ * read several times faster than queries of a thousand.
+ */
+function queryValidator(schema: z.ZodObject) {
+  const unset = Object.fromEntries(Object.keys(schema.shape).map(name => [name, undefined]));
+  return (given: Record<string, unknown>) => {
+    const query: Record<string, unknown> = { ...unset };
+    for (const name in given) {
+      // `?priceMax=` is how a form says "not set".
+      if (given[name] !== '' && Object.hasOwn(unset, name)) query[name] = given[name];
+    }
+    return { value: validated(compiled(schema), query) };
+  };
 }
+
+function isMalformedId(error: unknown): boolean {
+  const fields = error instanceof Refusal ? error.particulars.fields : undefined;
+  return Object.keys(fields ?? {}).some(name => /^id$|Id$/.test(name));
+}
+
+/** Fastify's validator for one part of a request. */
+export const validatorOf: FastifySchemaCompiler<z.ZodType> = ({ schema, httpPart }) => {
+  if (httpPart === 'querystring') return queryValidator(schema as z.ZodObject);
+  return (value: unknown) => {
+    try {
+      return { value: validated(compiled(schema), value ?? {}) };
+    } catch (error) {
+      if (httpPart === 'params' && isMalformedId(error)) {
+        throw new Refusal('not_found', 'No such record');
+      }
+      throw error;
+    }
+  };
+};

@@ -7,14 +7,22 @@ type Moment = string | number | Date;
 
 const LOCALES = { en: 'en-GB', ru: 'ru-RU' };
 const NO_BREAK = '\u00A0';
+const THOUSANDS_MARKS = { en: ',', ru: NO_BREAK };
+const BEFORE_THOUSANDS = /\B(?=(\d{3})+$)/g;
 const DAY_ONLY = /^\d{4}-\d{2}-\d{2}$/;
 const CLOCK = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 
 /** Intl formatters are slow to make, so each is made at first use and kept. */
 function numberFormat(language: Language, options: Intl.NumberFormatOptions) {
   let formatter: Intl.NumberFormat | undefined;
-  return (value: number) =>
-    (formatter ??= new Intl.NumberFormat(LOCALES[language], options)).format(value);
+  return (value: number) => {
+    // The first screen has only whole numbers, and need not wait for the locale's data.
+    if (Number.isSafeInteger(value) && !options.minimumFractionDigits) {
+      return String(value).replace(BEFORE_THOUSANDS, THOUSANDS_MARKS[language]);
+    }
+    formatter ??= new Intl.NumberFormat(LOCALES[language], options);
+    return formatter.format(value);
+  };
 }
 
 function dateFormat(language: Language, options: Intl.DateTimeFormatOptions) {

@@ -1,10 +1,9 @@
-import 'intl-pluralrules';
-
 import { createInstance } from 'i18next';
 import { useSyncExternalStore } from 'react';
 
 import { createPreference } from '../utils/preference';
 import { createStore } from '../utils/store';
+import { deviceLocale } from './deviceLocale';
 import * as en from './en';
 import * as ru from './ru';
 import type { Russian } from './translation';
@@ -24,8 +23,7 @@ export const languagePreference = createPreference('language', ['system', 'en', 
 function chosenLanguage(): Language {
   const choice = languagePreference.get();
   if (choice !== 'system') return choice;
-  // Any formatter knows the device's locale, and this one loads no time zones at start.
-  return new Intl.NumberFormat().resolvedOptions().locale.startsWith('ru') ? 'ru' : 'en';
+  return deviceLocale().startsWith('ru') ? 'ru' : 'en';
 }
 
 const language = createStore(chosenLanguage());

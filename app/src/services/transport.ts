@@ -26,6 +26,8 @@ const http = axios.create({
   paramsSerializer: { indexes: null },
   transitional: { clarifyTimeoutError: true },
   validateStatus: null,
+  // The server sets no cookie, and each call would wait while axios looked for one.
+  withXSRFToken: false,
 });
 
 function connectionFailure(error: unknown): CallFailure {

@@ -49,6 +49,11 @@ it('writes money as each language does', () => {
   expect(plain(formats.ru.kop(3_336_670))).toBe('33 366,70 ₽');
 });
 
+it.each([0, 7, 999, 1000, -1000, -123_456, 2_000_000_000, 1234.5])('groups %d as Intl does', n => {
+  expect(formats.en.number(n)).toBe(n.toLocaleString('en-GB'));
+  expect(formats.ru.number(n)).toBe(n.toLocaleString('ru-RU'));
+});
+
 it('tells the time in a given zone, and leaves a calendar day alone', () => {
   expect(formats.en.dateTime('2027-01-06T20:30:00Z', 'Asia/Vladivostok')).toBe('7 Jan, 06:30');
   expect(formats.en.date('2027-01-31', 'Pacific/Honolulu')).toBe('31 Jan 2027');

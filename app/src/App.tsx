@@ -7,9 +7,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from './components/shell/CrashGuard';
 import { OfflineBanner } from './components/shell/OfflineBanner';
 import { ToastHost } from './components/ui';
+import { launchQueries } from './launchQueries';
 import { Routes } from './navigation/Routes';
 import { startCrashReports } from './services/crashReports';
-import { createQueryClient } from './services/queryClient';
 import { startServices } from './services/startServices';
 import { themed, useScheme } from './theme';
 
@@ -19,7 +19,7 @@ reportFieldProblems();
 export function App() {
   const styles = useStyles();
   const scheme = useScheme();
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(launchQueries);
   const [started, setStarted] = useState(false);
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import type { Car, CarFilters } from '@car-marketplace/contract/catalog/records';
 import {
   type InfiniteData,
+  infiniteQueryOptions,
   type QueryClient,
   type QueryKey,
   useInfiniteQuery,
@@ -41,8 +42,8 @@ function joinPages<Item>({ pages }: InfiniteData<CarPage<Item>>) {
   return { cars: pages.flatMap(page => page.items), total: pages[0]?.total ?? 0 };
 }
 
-export function useCarSearch({ filters, sort }: CarSearch) {
-  return useInfiniteQuery({
+export function carSearchQuery({ filters, sort }: CarSearch) {
+  return infiniteQueryOptions({
     ...keptOffline,
     ...carPaging<Car>(),
     queryKey: [...carKeys.searches, filters, sort],
@@ -54,6 +55,8 @@ export function useCarSearch({ filters, sort }: CarSearch) {
     staleTime: FRESH_MS,
   });
 }
+
+export const useCarSearch = (search: CarSearch) => useInfiniteQuery(carSearchQuery(search));
 
 /** How many cars match; undefined until that is known. */
 export function useCarCount(filters: CarFilters): number | undefined {

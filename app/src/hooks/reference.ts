@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 
 import { useLanguage } from '../i18n';
 import { keptOffline } from '../services/offlineCache';
@@ -27,14 +27,14 @@ export function useTrims(make: string | undefined, model: string | undefined) {
 }
 
 /** The largest cities. */
-export function useCities() {
-  return useQuery({
-    ...keptOffline,
-    queryKey: ['cities'],
-    queryFn: () => reference.cities(),
-    staleTime,
-  });
-}
+export const citiesQuery = queryOptions({
+  ...keptOffline,
+  queryKey: ['cities'],
+  queryFn: () => reference.cities(),
+  staleTime,
+});
+
+export const useCities = () => useQuery(citiesQuery);
 
 /** Records name a city in Russian. An English reader gets its English name, where one is known. */
 export function useCityName(): (name: string) => string {

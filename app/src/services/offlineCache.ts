@@ -88,9 +88,15 @@ export async function restoreOfflineCache(queryClient: QueryClient): Promise<voi
   }).catch(() => undefined);
 }
 
+/** The first save takes in what came before it, and supersedes one that is still waiting its turn. */
+function startSaving(queryClient: QueryClient): () => void {
+  void persistQueryClientSave(optionsFor(queryClient));
+  return persistQueryClientSubscribe(optionsFor(queryClient));
+}
+
 /** Keeps the device's copy up to date, and empties both it and memory when the user leaves. */
 export function maintainOfflineCache(queryClient: QueryClient): () => void {
-  let stopSaving = persistQueryClientSubscribe(optionsFor(queryClient));
+  let stopSaving = startSaving(queryClient);
   const stopWatching = onUserChange(previousId => {
     stopSaving();
     if (previousId) {
@@ -105,9 +111,7 @@ export function maintainOfflineCache(queryClient: QueryClient): () => void {
     } else {
       void queryClient.invalidateQueries();
     }
-    // This also supersedes a save of the previous user's data that is still waiting its turn.
-    void persistQueryClientSave(optionsFor(queryClient));
-    stopSaving = persistQueryClientSubscribe(optionsFor(queryClient));
+    stopSaving = startSaving(queryClient);
   });
   return () => {
     stopWatching();

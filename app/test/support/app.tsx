@@ -7,6 +7,7 @@ import { currentToast } from '../../src/context/toasts';
 import { languagePreference } from '../../src/i18n';
 import { keychain } from '../../src/services/device/keychain';
 import { SAVE_EVERY_MS } from '../../src/services/offlineCache';
+import { setSession } from '../../src/services/session';
 import { type Account, DEMO_CODE, type DemoServer, startDemoServer } from './demoServer';
 import { network } from './network';
 
@@ -23,7 +24,7 @@ export function useServer(options?: Parameters<typeof startDemoServer>[0]): Demo
     network.reset();
     currentToast.set(null);
     languagePreference.set('en');
-    await Promise.all([AsyncStorage.clear(), keychain.clear()]);
+    await Promise.all([AsyncStorage.clear(), setSession(null)]);
   });
   afterAll(() => server.stop?.());
   return server;

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, signInWith, test } from './support/fixtures';
+import { expect, expectAccessible, hasAllCode, signInWith, test } from './support/fixtures';
 
 test('a guest signs in, gives a name, reloads and signs out', async ({ openApp, server }) => {
   const page = await openApp({ path: 'profile' });
@@ -41,6 +41,7 @@ test('offline, a save keeps what was typed and waits for a retry', async ({ open
   const user = await server.newUser();
   const page = await openApp({ as: user, path: 'profile' });
   await expect(page.getByRole('button', { name: 'Add your name' })).toBeVisible();
+  await hasAllCode(page);
   await page.context().setOffline(true);
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
 
@@ -66,6 +67,7 @@ test('the last catalog page is there when the app starts offline', async ({ open
 
   // A phone has the app installed. A browser must still fetch it, so only the app is told.
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.route(/\/cars\?/, route => route.abort());
   await page.reload();
 
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();

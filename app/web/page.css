@@ -1,6 +1,6 @@
 @font-face {
   font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+  src: url('icon-font.woff2?inline');
   font-display: block;
 }
 

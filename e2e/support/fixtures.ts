@@ -87,6 +87,14 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   },
 });
 
+export const LATER_CODE = /\/assets\/later-/;
+
+/** Waits until the app has fetched the code that its first screen did not need. */
+export async function hasAllCode(page: Page) {
+  const fetched = () => performance.getEntriesByType('resource').map(({ name }) => name);
+  await expect.poll(() => page.evaluate(fetched)).toContainEqual(expect.stringMatching(LATER_CODE));
+}
+
 /** Goes through the Sign-in screen, which must be showing in English. */
 export async function signInWith(page: Page, phone: string) {
   await page.getByRole('textbox', { name: 'Phone number' }).fill(phone);

@@ -67,7 +67,7 @@ export function Routes() {
             key={name}
             name={name}
             component={component}
-            options={
+            options={() =>
               access !== 'guest' && !user
                 ? { title: t('auth.heading') }
                 : { title: t(title), headerShown: header }

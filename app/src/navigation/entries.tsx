@@ -5,8 +5,11 @@ import type { FunctionComponent, ReactNode } from 'react';
 import { CrashGuard } from '../components/shell/CrashGuard';
 import { EmptyState, Screen } from '../components/ui';
 import { useUser } from '../context/session';
+import { usePreload } from '../hooks/preload';
 import { useT } from '../i18n';
 import { loadedOnSight } from '../utils/loadedOnSight';
+import { screens } from './registry';
+import type { ScreenRoutes } from './types';
 
 const SignInForm = loadedOnSight(
   async () => (await import('../components/auth/SignInForm')).SignInForm,
@@ -20,7 +23,9 @@ export interface Entry<Props = never> {
   title: ParseKeys;
   /** False for a screen that draws its own way back. A tab never has a header. */
   header?: false;
-  load: () => Promise<FunctionComponent<Props>>;
+  component: FunctionComponent<Props>;
+  /** The screens likely to be opened from it. Their code is loaded while it is idle. */
+  leadsTo?: readonly (keyof ScreenRoutes)[];
 }
 
 interface GateProps {
@@ -47,17 +52,25 @@ function Gate({ entry: { access, title }, isTab, children }: GateProps) {
   );
 }
 
-/** Each entry with a component that loads its code at first sight and guards the way in. */
+function Preload({ screen }: { screen: keyof ScreenRoutes }) {
+  usePreload(screens[screen].component);
+  return null;
+}
+
+/** Each entry with a component that guards the way in. */
 export function mountable(entries: Record<string, Entry>, { isTab }: { isTab: boolean }) {
   return Object.entries(entries).map(([name, entry]) => {
     // The registry's type has already matched each screen to the props of its route.
-    const Content = loadedOnSight(entry.load as Entry<object>['load']);
+    const Content = entry.component as FunctionComponent<object>;
     function Guarded(props: object) {
       return (
         <CrashGuard>
           <Gate entry={entry} isTab={isTab}>
             <Content {...props} />
           </Gate>
+          {entry.leadsTo?.map(next => (
+            <Preload key={next} screen={next} />
+          ))}
         </CrashGuard>
       );
     }

@@ -1,3 +1,5 @@
+import { CatalogScreen } from '../screens/catalog/CatalogScreen';
+import { loadedOnSight, type Preloadable } from '../utils/loadedOnSight';
 import type { Entry } from './entries';
 import type { ScreenProps, ScreenRoutes, TabProps, TabRoutes } from './types';
 
@@ -6,302 +8,391 @@ export const tabs: { [Name in keyof TabRoutes]?: Entry<TabProps<Name>> } = {
     path: 'catalog',
     access: 'guest',
     title: 'shell.tabs.Catalog',
-    load: async () => (await import('../screens/catalog/CatalogScreen')).CatalogScreen,
+    // The app opens on it, so it is drawn in the first pass.
+    component: CatalogScreen,
+    leadsTo: ['CarDetails'],
   },
   Sell: {
     path: 'sell',
     access: 'user',
     title: 'shell.tabs.Sell',
-    load: async () => (await import('../screens/selling/ValuationScreen')).ValuationScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/selling/ValuationScreen')).ValuationScreen,
+    ),
   },
   Service: {
     path: 'service',
     access: 'guest',
     title: 'shell.tabs.Service',
-    load: async () => (await import('../screens/bookings/ServiceScreen')).ServiceScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/bookings/ServiceScreen')).ServiceScreen,
+    ),
   },
   Chat: {
     path: 'chat',
     access: 'user',
     title: 'shell.tabs.Chat',
-    load: async () => (await import('../screens/chat/TopicsScreen')).TopicsScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/chat/TopicsScreen')).TopicsScreen,
+    ),
   },
   Profile: {
     path: 'profile',
     access: 'guest',
     title: 'shell.tabs.Profile',
-    load: async () => (await import('../screens/profile/ProfileScreen')).ProfileScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/profile/ProfileScreen')).ProfileScreen,
+    ),
   },
 };
 
-export const screens: { [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> } = {
+export const screens: {
+  [Name in keyof ScreenRoutes]: Entry<ScreenProps<Name>> & { component: Preloadable };
+} = {
   SignIn: {
     path: 'sign-in',
     access: 'guest',
     title: 'auth.heading',
-    load: async () => (await import('../screens/auth/SignInScreen')).SignInScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/auth/SignInScreen')).SignInScreen,
+    ),
   },
   CarDetails: {
     path: 'cars/:carId',
     access: 'guest',
     title: 'catalog.details',
     header: false,
-    load: async () => (await import('../screens/catalog/CarDetailsScreen')).CarDetailsScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/catalog/CarDetailsScreen')).CarDetailsScreen,
+    ),
+    leadsTo: ['HistoryReport', 'Loan'],
   },
   HistoryReport: {
     path: 'cars/:carId/history',
     access: 'guest',
     title: 'history.reportTitle',
-    load: async () => (await import('../screens/history/HistoryReportScreen')).HistoryReportScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/history/HistoryReportScreen')).HistoryReportScreen,
+    ),
   },
   Loan: {
     path: 'loans/:loanId/apply',
     access: 'user',
     title: 'loan.title',
-    load: async () => (await import('../screens/loan/LoanScreen')).LoanScreen,
+    component: loadedOnSight(async () => (await import('../screens/loan/LoanScreen')).LoanScreen),
   },
   LoanStep: {
     path: 'loans/:loanId/apply/:step',
     access: 'user',
     title: 'loan.title',
-    load: async () => (await import('../screens/loan/LoanStepScreen')).LoanStepScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/loan/LoanStepScreen')).LoanStepScreen,
+    ),
   },
   LoanSchedule: {
     path: 'loans/:loanId/offers/:offerId',
     access: 'user',
     title: 'loan.schedule.title',
-    load: async () => (await import('../screens/loan/LoanScheduleScreen')).LoanScheduleScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/loan/LoanScheduleScreen')).LoanScheduleScreen,
+    ),
   },
   LoanDetails: {
     path: 'loans/:loanId',
     access: 'user',
     title: 'loan.details.title',
-    load: async () => (await import('../screens/loan/LoanDetailsScreen')).LoanDetailsScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/loan/LoanDetailsScreen')).LoanDetailsScreen,
+    ),
   },
   Loans: {
     path: 'loans',
     access: 'user',
     title: 'loan.list.title',
-    load: async () => (await import('../screens/loan/LoansScreen')).LoansScreen,
+    component: loadedOnSight(async () => (await import('../screens/loan/LoansScreen')).LoansScreen),
   },
   Handovers: {
     path: 'staff/handovers',
     access: 'staff',
     title: 'lending.handovers.title',
-    load: async () => (await import('../screens/staff/HandoversScreen')).HandoversScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/staff/HandoversScreen')).HandoversScreen,
+    ),
   },
   Programmes: {
     path: 'staff/programmes',
     access: 'staff',
     title: 'lending.programmes.title',
-    load: async () => (await import('../screens/staff/ProgrammesScreen')).ProgrammesScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/staff/ProgrammesScreen')).ProgrammesScreen,
+    ),
   },
   Programme: {
     path: 'staff/programme',
     access: 'staff',
     title: 'lending.programmes.one',
-    load: async () => (await import('../screens/staff/ProgrammeScreen')).ProgrammeScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/staff/ProgrammeScreen')).ProgrammeScreen,
+    ),
   },
   HistoryDesk: {
     path: 'staff/history',
     access: 'staff',
     title: 'historyDesk.title',
-    load: async () => (await import('../screens/history/HistoryDeskScreen')).HistoryDeskScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/history/HistoryDeskScreen')).HistoryDeskScreen,
+    ),
   },
   HistoryFile: {
     path: 'staff/history/:vin',
     access: 'staff',
     title: 'historyDesk.fileTitle',
-    load: async () => (await import('../screens/history/HistoryFileScreen')).HistoryFileScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/history/HistoryFileScreen')).HistoryFileScreen,
+    ),
   },
   HistoryEntry: {
     path: 'staff/history/:vin/new',
     access: 'staff',
     title: 'historyDesk.add',
-    load: async () => (await import('../screens/history/HistoryEntryScreen')).HistoryEntryScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/history/HistoryEntryScreen')).HistoryEntryScreen,
+    ),
   },
   Garage: {
     path: 'garage',
     access: 'user',
     title: 'garage.title',
-    load: async () => (await import('../screens/garage/GarageScreen')).GarageScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/garage/GarageScreen')).GarageScreen,
+    ),
   },
   OwnedCar: {
     path: 'garage/car',
     access: 'user',
     title: 'garage.car',
-    load: async () => (await import('../screens/garage/OwnedCarScreen')).OwnedCarScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/garage/OwnedCarScreen')).OwnedCarScreen,
+    ),
   },
   SellRequests: {
     path: 'sell/requests',
     access: 'user',
     title: 'selling.listTitle',
-    load: async () => (await import('../screens/selling/SellRequestsScreen')).SellRequestsScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/selling/SellRequestsScreen')).SellRequestsScreen,
+    ),
   },
   SellRequest: {
     path: 'sell/requests/:requestId',
     access: 'user',
     title: 'selling.request',
-    load: async () => (await import('../screens/selling/SellRequestScreen')).SellRequestScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/selling/SellRequestScreen')).SellRequestScreen,
+    ),
   },
   Bookings: {
     path: 'bookings',
     access: 'user',
     title: 'bookings.mine',
-    load: async () => (await import('../screens/bookings/BookingsScreen')).BookingsScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/bookings/BookingsScreen')).BookingsScreen,
+    ),
   },
   BookViewing: {
     path: 'cars/:carId/viewing',
     access: 'user',
     title: 'bookings.viewingTitle',
-    load: async () => (await import('../screens/bookings/BookViewingScreen')).BookViewingScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/bookings/BookViewingScreen')).BookViewingScreen,
+    ),
   },
   BookDiagnostic: {
     path: 'garage/:carId/diagnostic',
     access: 'user',
     title: 'bookings.diagnosticTitle',
-    load: async () =>
-      (await import('../screens/bookings/BookDiagnosticScreen')).BookDiagnosticScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/bookings/BookDiagnosticScreen')).BookDiagnosticScreen,
+    ),
   },
   BookService: {
     path: 'service/jobs/:jobId',
     access: 'user',
     title: 'bookings.serviceTitle',
-    load: async () => (await import('../screens/bookings/BookServiceScreen')).BookServiceScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/bookings/BookServiceScreen')).BookServiceScreen,
+    ),
   },
   SellDesk: {
     path: 'staff/sell-requests',
     access: 'staff',
     title: 'selling.desk.title',
-    load: async () => (await import('../screens/selling/SellDeskScreen')).SellDeskScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/selling/SellDeskScreen')).SellDeskScreen,
+    ),
   },
   DeskSellRequest: {
     path: 'staff/sell-requests/:requestId',
     access: 'staff',
     title: 'selling.request',
-    load: async () =>
-      (await import('../screens/selling/DeskSellRequestScreen')).DeskSellRequestScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/selling/DeskSellRequestScreen')).DeskSellRequestScreen,
+    ),
   },
   BookingDesk: {
     path: 'staff/bookings',
     access: 'staff',
     title: 'bookings.desk.title',
-    load: async () => (await import('../screens/bookings/BookingDeskScreen')).BookingDeskScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/bookings/BookingDeskScreen')).BookingDeskScreen,
+    ),
   },
   Thread: {
     path: 'chat/:topic',
     access: 'user',
     title: 'shell.tabs.Chat',
-    load: async () => (await import('../screens/chat/ThreadScreen')).ThreadScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/chat/ThreadScreen')).ThreadScreen,
+    ),
   },
   ChatDesk: {
     path: 'staff/chats',
     access: 'staff',
     title: 'chat.desk.title',
-    load: async () => (await import('../screens/chat/ChatDeskScreen')).ChatDeskScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/chat/ChatDeskScreen')).ChatDeskScreen,
+    ),
   },
   DeskThread: {
     path: 'staff/chats/:threadId',
     access: 'staff',
     title: 'shell.tabs.Chat',
-    load: async () => (await import('../screens/chat/DeskThreadScreen')).DeskThreadScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/chat/DeskThreadScreen')).DeskThreadScreen,
+    ),
   },
   Faq: {
     path: 'faq',
     access: 'guest',
     title: 'faq.title',
-    load: async () => (await import('../screens/faq/FaqScreen')).FaqScreen,
+    component: loadedOnSight(async () => (await import('../screens/faq/FaqScreen')).FaqScreen),
   },
   NewTow: {
     path: 'road/tow',
     access: 'user',
     title: 'road.tow.title',
-    load: async () => (await import('../screens/road/NewTowScreen')).NewTowScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/road/NewTowScreen')).NewTowScreen,
+    ),
   },
   Tow: {
     path: 'road/tows/:towId',
     access: 'user',
     title: 'road.tow.request',
-    load: async () => (await import('../screens/road/TowScreen')).TowScreen,
+    component: loadedOnSight(async () => (await import('../screens/road/TowScreen')).TowScreen),
   },
   TowDesk: {
     path: 'staff/tows',
     access: 'staff',
     title: 'road.desk.title',
-    load: async () => (await import('../screens/road/TowDeskScreen')).TowDeskScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/road/TowDeskScreen')).TowDeskScreen,
+    ),
   },
   Restaurants: {
     path: 'road/restaurants',
     access: 'guest',
     title: 'road.restaurants.title',
-    load: async () => (await import('../screens/road/RestaurantsScreen')).RestaurantsScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/road/RestaurantsScreen')).RestaurantsScreen,
+    ),
   },
   Lots: {
     path: 'lots',
     access: 'user',
     title: 'auctions.title',
-    load: async () => (await import('../screens/auctions/LotsScreen')).LotsScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/auctions/LotsScreen')).LotsScreen,
+    ),
   },
   Lot: {
     path: 'lots/:lotId',
     access: 'user',
     title: 'auctions.lot',
-    load: async () => (await import('../screens/auctions/LotScreen')).LotScreen,
+    component: loadedOnSight(async () => (await import('../screens/auctions/LotScreen')).LotScreen),
   },
   LotDesk: {
     path: 'staff/lots',
     access: 'staff',
     title: 'auctions.title',
-    load: async () => (await import('../screens/auctions/LotDeskScreen')).LotDeskScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/auctions/LotDeskScreen')).LotDeskScreen,
+    ),
   },
   OpenLot: {
     path: 'staff/stock/:carId/lot',
     access: 'staff',
     title: 'auctions.open.title',
-    load: async () => (await import('../screens/auctions/OpenLotScreen')).OpenLotScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/auctions/OpenLotScreen')).OpenLotScreen,
+    ),
   },
   Searches: {
     path: 'profile/searches',
     access: 'user',
     title: 'searches.title',
-    load: async () => (await import('../screens/searches/SearchesScreen')).SearchesScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/searches/SearchesScreen')).SearchesScreen,
+    ),
   },
   EditProfile: {
     path: 'profile/edit',
     access: 'user',
     title: 'profile.details',
-    load: async () => (await import('../screens/profile/EditProfileScreen')).EditProfileScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/profile/EditProfileScreen')).EditProfileScreen,
+    ),
   },
   NotificationSettings: {
     path: 'profile/notifications',
     access: 'user',
     title: 'notifications.title',
-    load: async () =>
-      (await import('../screens/notifications/NotificationSettingsScreen'))
-        .NotificationSettingsScreen,
+    component: loadedOnSight(
+      async () =>
+        (await import('../screens/notifications/NotificationSettingsScreen'))
+          .NotificationSettingsScreen,
+    ),
   },
   Staff: {
     path: 'staff',
     access: 'staff',
     title: 'profile.staffMode',
-    load: async () => (await import('../screens/staff/StaffScreen')).StaffScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/staff/StaffScreen')).StaffScreen,
+    ),
   },
   Stock: {
     path: 'staff/stock',
     access: 'staff',
     title: 'stock.title',
-    load: async () => (await import('../screens/staff/StockScreen')).StockScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/staff/StockScreen')).StockScreen,
+    ),
   },
   PublishCar: {
     path: 'staff/stock/new',
     access: 'staff',
     title: 'stock.publishCar',
-    load: async () => (await import('../screens/staff/StockCarScreen')).PublishCarScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/staff/StockCarScreen')).PublishCarScreen,
+    ),
   },
   StockCar: {
     path: 'staff/stock/:carId',
     access: 'staff',
     title: 'stock.editCar',
-    load: async () => (await import('../screens/staff/StockCarScreen')).StockCarScreen,
+    component: loadedOnSight(
+      async () => (await import('../screens/staff/StockCarScreen')).StockCarScreen,
+    ),
   },
 };

@@ -1,5 +1,9 @@
 import { type FunctionComponent, useEffect, useState } from 'react';
 
+export interface Preloadable {
+  preload: () => Promise<unknown>;
+}
+
 /**
  * A component whose code first runs when it is first shown. Not `React.lazy`: Suspense holds a
  * screen back for 300 ms, though its code is already here.
@@ -8,7 +12,7 @@ export function loadedOnSight<Props extends object>(load: () => Promise<Function
   let loaded: FunctionComponent<Props> | undefined;
   const loadOnce = async () => (loaded ??= await load());
 
-  return function Loader(props: Props) {
+  function Loader(props: Props) {
     const [Content, setContent] = useState(() => loaded);
     useEffect(() => {
       loadOnce().then(
@@ -21,5 +25,6 @@ export function loadedOnSight<Props extends object>(load: () => Promise<Function
       );
     }, []);
     return Content && <Content {...props} />;
-  };
+  }
+  return Object.assign(Loader, { preload: loadOnce });
 }

@@ -1,12 +1,10 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
 import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 
 import { type ColorName, radius, type Tone, tones, useColors } from '../../theme';
+import { Glyph } from './Glyph';
+import type glyphs from './glyphs.json';
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -26,9 +24,7 @@ export const TONE_ICONS = {
 /** Decoration only: the text or the control around it carries the meaning. */
 export function Icon({ name, size = 22, color = 'secondary', style }: IconProps) {
   const colors = useColors();
-  return (
-    <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} style={style} />
-  );
+  return <Glyph aria-hidden name={name} size={size} color={colors[color]} style={style} />;
 }
 
 interface IconDiscProps {

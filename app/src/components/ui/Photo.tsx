@@ -3,25 +3,24 @@ import { useState } from 'react';
 
 import { themed } from '../../theme';
 
-interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit' | 'cachePolicy'> {
+interface PhotoProps extends Pick<
+  ImageProps,
+  'style' | 'contentFit' | 'cachePolicy' | 'onDisplay'
+> {
   source: ImageSource;
   /** Empty where the text beside it says the same. */
   label: string;
-  /** A smaller copy that is already loaded, shown until the source arrives. */
-  preview?: ImageSource;
   /** Shown if the source fails to load. */
   fallback?: ImageSource;
 }
 
-export function Photo({ source, label, preview, fallback, style, ...rest }: PhotoProps) {
+export function Photo({ source, label, fallback, style, ...rest }: PhotoProps) {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string>();
   return (
     <Image
       {...rest}
       source={fallback && failedUri === source.uri ? fallback : source}
-      placeholder={preview}
-      placeholderContentFit={rest.contentFit ?? 'cover'}
       recyclingKey={source.uri}
       accessible={label !== ''}
       accessibilityLabel={label}

@@ -1,6 +1,6 @@
 import type { Car } from '@car-marketplace/contract/catalog/records';
 import { type ReactNode, useDeferredValue, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CarActionBar } from '../../components/catalog/CarActionBar';
@@ -36,7 +36,7 @@ export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'
   const toCatalog = () => navigation.popTo('Tabs', { screen: 'Catalog' });
 
   return (
-    <GestureHandlerRootView style={[styles.page, { paddingTop: top }]}>
+    <View style={[styles.page, { paddingTop: top }]}>
       <CarTopBar
         title={scrolled && car.data ? carTitle(car.data) : undefined}
         onBack={() => (navigation.canGoBack() ? navigation.goBack() : toCatalog())}
@@ -66,7 +66,7 @@ export function CarDetailsScreen({ navigation, route }: ScreenProps<'CarDetails'
           </Loaded>
         )}
       </Screen>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -7,7 +7,13 @@ import {
 import type { LoanTerms } from '@car-marketplace/contract/loans/limits';
 import type { LoanApplication } from '@car-marketplace/contract/loans/records';
 import { useNavigation } from '@react-navigation/native';
-import { type QueryKey, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryKey,
+  queryOptions,
+  usePrefetchQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useUser } from '../context/session';
@@ -28,8 +34,12 @@ export const loanKeys = {
 export const useProgrammes = () =>
   useQuery({ queryKey: loanKeys.programmes, queryFn: loans.programmes, ...keptOffline });
 
-export const useConsentTexts = () =>
-  useQuery({ queryKey: ['loans', 'consents'], queryFn: loans.consents });
+const consentTexts = queryOptions({ queryKey: ['loans', 'consents'], queryFn: loans.consents });
+
+export const useConsentTexts = () => useQuery(consentTexts);
+
+/** Lets the form follow the portal without another round trip. */
+export const usePrefetchConsentTexts = () => usePrefetchQuery(consentTexts);
 
 export function useLoanSummaries() {
   const enabled = useUser() !== null;
@@ -81,8 +91,12 @@ function useLoanWrite<Input = void>(
   return useWrite(send, {
     ...options,
     refreshes: [loanKeys.all, ...alsoRefreshes],
+    showsReply: true,
     onSuccess(loan, input) {
-      queryClient.setQueryData(loanKeys.one(loan.id), loan);
+      const queryKey = loanKeys.one(loan.id);
+      // A read that began before the write would bring the previous step back.
+      void queryClient.cancelQueries({ queryKey, exact: true });
+      queryClient.setQueryData(queryKey, loan);
       options.onSuccess?.(loan, input);
     },
   });

@@ -5,6 +5,7 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { toast } from '../context/toasts';
 import { useErrorText, useT } from '../i18n';
 import { CallFailure, isUnanswered } from '../services/failure';
+import { whenIdle } from '../utils/idle';
 
 type Form<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError'>;
 
@@ -19,6 +20,13 @@ export interface WriteOptions<Reply = unknown, Input = unknown> {
   fields?: FieldSink;
   /** The screen shows the failure itself, with `WriteError`, in place of a toast. */
   inline?: boolean;
+}
+
+interface Refreshes {
+  /** The queries that the write makes out of date. */
+  refreshes?: readonly QueryKey[];
+  /** The reply itself goes on screen, so after a success those wait until it is drawn. */
+  showsReply?: boolean;
 }
 
 export interface Write<Input = void> {
@@ -49,7 +57,7 @@ function fieldProblems(error: Error): [string, string][] {
 /** Every write goes through this. One that fails is shown, and is repeated only by the user. */
 export function useWrite<Reply, Input = void>(
   send: (input: Input) => Promise<Reply>,
-  options: WriteOptions<NoInfer<Reply>, NoInfer<Input>> & { refreshes?: readonly QueryKey[] } = {},
+  options: WriteOptions<NoInfer<Reply>, NoInfer<Input>> & Refreshes = {},
 ): Write<Input> {
   const t = useT();
   const queryClient = useQueryClient();
@@ -65,10 +73,12 @@ export function useWrite<Reply, Input = void>(
       else if (!options.inline) announce(error, input);
       options.onError?.(error, input);
     },
-    onSettled() {
+    onSettled(_reply, error) {
       isRunning.current = false;
+      const refreshAll = () => options.refreshes?.forEach(queryKey => void refresh(queryKey));
       // After a failure too: the screen may be out of date, or only the reply may have been lost.
-      options.refreshes?.forEach(queryKey => void refresh(queryKey));
+      if (error || !options.showsReply) refreshAll();
+      else whenIdle(refreshAll);
     },
   });
 

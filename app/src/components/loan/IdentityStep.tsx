@@ -2,7 +2,7 @@ import type { IdentityFailure, IdentityMessage } from '@car-marketplace/contract
 import type { LoanApplication } from '@car-marketplace/contract/loans/records';
 import { useState } from 'react';
 
-import { useCompleteIdentity, usePortalUrl } from '../../hooks/loans';
+import { useCompleteIdentity, usePortalUrl, usePrefetchConsentTexts } from '../../hooks/loans';
 import { useT } from '../../i18n';
 import { WriteError } from '../shell/WriteError';
 import { Button, Card, ListRow, Notice, RowGroup, Screen } from '../ui';
@@ -37,6 +37,7 @@ export function IdentityStep({ loan }: { loan: LoanApplication }) {
   const [failure, setFailure] = useState<IdentityFailure>();
   const begin = usePortalUrl(loan.id, { inline: true, onSuccess: setPortalUrl });
   const complete = useCompleteIdentity(loan.id);
+  usePrefetchConsentTexts();
 
   function openPortal() {
     setFailure(undefined);

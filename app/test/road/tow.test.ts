@@ -50,6 +50,8 @@ it('keeps a pin that the user placed before the location arrived', async () => {
 });
 
 it('shows the one request that was made when its reply is lost', async () => {
+  // The list's first read began before the request, so it must not be waited for.
+  network.stallNext('GET /tows');
   const stored = await openTowForm();
   await fill('Address or landmark', 'M4');
   network.loseNextReply('POST /tows');

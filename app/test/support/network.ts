@@ -5,6 +5,7 @@ import axios, { AxiosError } from 'axios';
 const send = axios.getAdapter('http');
 
 let faults: { route: string; code: string; reachesServer: boolean }[] = [];
+const stalled = new Set<string>();
 
 /** What lies between the app and the server. A route is written as `PATCH /me`. */
 export const network = {
@@ -17,11 +18,14 @@ export const network = {
   /** The server carries the next such request out, and the app never hears of it. */
   loseNextReply: (route: string) => faults.push({ route, code: 'ECONNRESET', reachesServer: true }),
   timeOutNext: (route: string) => faults.push({ route, code: 'ETIMEDOUT', reachesServer: false }),
+  /** The next such request is neither answered nor failed. */
+  stallNext: (route: string) => stalled.add(route),
 
   reset() {
     NetInfo.setConnected(true);
     network.requests = [];
     faults = [];
+    stalled.clear();
   },
 };
 
@@ -31,6 +35,7 @@ axios.defaults.adapter = async config => {
   const request = { route, headers: config.headers.toJSON(), status: undefined };
   network.requests.push(request);
 
+  if (stalled.delete(route)) await new Promise(() => {});
   const fault = faults.find(planned => planned.route === route);
   faults = faults.filter(planned => planned !== fault);
   if (fault?.reachesServer) await send(config);

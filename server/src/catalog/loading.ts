@@ -1,7 +1,7 @@
-import { asc, gt, sql } from 'drizzle-orm';
+import { asc, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 
-import { UNCHECKED } from '../history/digest';
-import { loadDigests } from '../history/reading';
+import { type HistoryDigest, UNCHECKED } from '../history/digest';
+import { historyDigests } from '../history/tables';
 import { prepared } from '../platform/database/prepared';
 import { isAnyOf } from '../platform/database/queries';
 import type { Queryable } from '../platform/database/types';
@@ -13,35 +13,37 @@ export const LOAD_BATCH = 2000;
 
 export type StoredCar = Pick<Listing, 'car' | 'history'>;
 
-const carsById = prepared('cars_by_id', db =>
-  db
-    .select()
+const { vin: digestVin, ...digestColumns } = getTableColumns(historyDigests);
+
+function carsWithHistories(db: Queryable) {
+  return db
+    .select({ car: cars, history: digestColumns })
     .from(cars)
-    .where(isAnyOf(cars.id, sql.placeholder('ids'))),
+    .leftJoin(historyDigests, eq(digestVin, cars.vin));
+}
+
+const carsById = prepared('cars_by_id', db =>
+  carsWithHistories(db).where(isAnyOf(cars.id, sql.placeholder('ids'))),
 );
 
 export async function loadCars(db: Queryable, ids: readonly string[]): Promise<StoredCar[]> {
-  return withHistories(db, await carsById(db).execute({ ids }));
+  return storedCarsOf(await carsById(db).execute({ ids }));
 }
 
 export async function* loadEveryCar(db: Queryable): AsyncGenerator<StoredCar[]> {
-  const batchAfter = (last?: CarRow) =>
-    db
-      .select()
-      .from(cars)
-      .where(last && gt(cars.id, last.id))
+  const batchAfter = (last?: Pick<StoredCar, 'car'>) =>
+    carsWithHistories(db)
+      .where(last && gt(cars.id, last.car.id))
       .orderBy(asc(cars.id))
       .limit(LOAD_BATCH);
   for (let rows = await batchAfter(); rows.length > 0; rows = await batchAfter(rows.at(-1))) {
-    yield await withHistories(db, rows);
+    yield storedCarsOf(rows);
   }
 }
 
-async function withHistories(db: Queryable, rows: CarRow[]): Promise<StoredCar[]> {
-  shareTexts(rows);
-  const vins = rows.flatMap(({ vin }) => vin ?? []);
-  const digests = await loadDigests(db, vins);
-  return rows.map(car => ({ car, history: digests.get(car.vin ?? '') ?? UNCHECKED }));
+function storedCarsOf(rows: { car: CarRow; history: HistoryDigest | null }[]): StoredCar[] {
+  shareTexts(rows.map(({ car }) => car));
+  return rows.map(({ car, history }) => ({ car, history: history ?? UNCHECKED }));
 }
 
 const REPEATED_TEXTS = [
@@ -51,22 +53,24 @@ const REPEATED_TEXTS = [
   'body',
   'fuel',
   'transmission',
+  'drive',
+  'colour',
   'status',
   'city',
   'dealershipId',
+  'feed',
 ] as const;
 
 /** The driver gives each row its own copy of every text, which is near half of a car's memory. */
-function shareTexts(
-  rows: (Record<(typeof REPEATED_TEXTS)[number], string> & Pick<CarRow, 'photos'>)[],
-): void {
-  const texts = new Map<string, string>();
-  const shared = (text: string) => {
+function shareTexts(rows: CarRow[]): void {
+  const texts = new Map<string | null, string | null>();
+  function shared<Text extends string | null>(text: Text): Text {
     if (!texts.has(text)) texts.set(text, text);
-    return texts.get(text) ?? text;
-  };
+    return texts.get(text) as Text;
+  }
   for (const row of rows) {
-    for (const field of REPEATED_TEXTS) row[field] = shared(row[field]);
+    const repeating: Record<(typeof REPEATED_TEXTS)[number], string | null> = row;
+    for (const field of REPEATED_TEXTS) repeating[field] = shared(row[field]);
     row.photos = row.photos.map(shared);
   }
 }

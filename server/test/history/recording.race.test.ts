@@ -1,7 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 
-import { loadDigests, lockReport } from '../../src/history/reading';
+import { lockReport } from '../../src/history/reading';
+import { historyDigests } from '../../src/history/tables';
 import { newVin } from '../support/cars';
 import { ok } from '../support/client';
 import { useServer } from '../support/server';
@@ -23,8 +24,11 @@ it('keeps every finding in the digest when checks arrive at once', async () => {
   await Promise.all(
     vins.flatMap(vin => risks.map(risk => post(vin, risk, { [risk]: [{ active: true }] }))),
   );
-  const digests = await loadDigests(server.platform.db, vins);
-  expect(vins.map(vin => digests.get(vin).activeRisks)).toEqual(vins.map(() => risks));
+  const digests = await server.platform.db
+    .select()
+    .from(historyDigests)
+    .where(inArray(historyDigests.vin, vins));
+  expect(digests.map(({ activeRisks }) => activeRisks)).toEqual(vins.map(() => risks));
 });
 
 it('makes a new finding wait for the transaction that has locked the report', async () => {

@@ -7,7 +7,7 @@ import { type JsonBytes, jsonBytes } from '../../platform/http/replies';
 import type { Platform } from '../../platform/platform';
 import type { Listing } from '../listing';
 
-const MAX_CACHED_BYTES = 16 * 1024 * 1024;
+const MAX_CACHED_BYTES = 12 * 1024 * 1024;
 
 /**
  * Serialised reports, each kept until time would change it. A change to a car or its checks replaces

@@ -20,7 +20,7 @@ class RunCopy {
   readonly glyphs: GlyphRun['glyphs'];
   readonly positions: GlyphRun['positions'];
 
-  constructor({ glyphs, positions }: GlyphRun) {
+  constructor({ glyphs, positions }: Pick<GlyphRun, 'glyphs' | 'positions'>) {
     this.glyphs = glyphs;
     this.positions = positions.map(({ xAdvance, yAdvance, xOffset, yOffset }) => ({
       xAdvance,
@@ -42,9 +42,10 @@ class RunCopy {
 export function sharedFont(file: Buffer): PDFKit.Mixins.PDFFontSource {
   const font = create(file) as Font;
   const shape = font.layout.bind(font);
-  const runs = new LRUCache<string, GlyphRun>({
+  const runs = new LRUCache<string, RunCopy>({
     max: REMEMBERED_WORDS,
-    memoMethod: word => shape(word),
+    // A copy, because fontkit's own run also holds its working notes, which are four times the size.
+    memoMethod: word => new RunCopy(shape(word)),
   });
   // We ask for no OpenType features, so the word alone decides its shape.
   font.layout = (word: string) => new RunCopy(runs.memo(word)) as GlyphRun;

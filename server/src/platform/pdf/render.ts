@@ -16,7 +16,7 @@ function startPool(): Piscina<PdfDocument, Uint8Array> {
     idleTimeout: IDLE_MS,
     // Each thread is another heap and copy of the fonts. More contracts than one can draw need more nodes.
     maxThreads: 1,
-    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 },
+    resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 256 },
   });
   // A thread that fails between documents must not end the process. The next document reports it.
   return started.on('error', () => undefined);

@@ -61,7 +61,9 @@ it('leads from a taken VIN to the sold car that has it, and relists that car', a
   const { staff, car } = await stockedCar();
   await openApp({ as: staff, path: `staff/stock/${car.id}` });
 
+  await screen.findByText(/no loan until the car has a VIN/);
   await fill('VIN', vin);
+  expect(screen.queryByText(/no loan until/)).toBeNull();
   await press('Save');
   await screen.findByText('Another car in stock has this VIN.');
   await press('Open that car');

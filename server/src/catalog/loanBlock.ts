@@ -8,5 +8,6 @@ export function loanBlockOf(car: CarRow, activeRisks: readonly LegalRiskType[]):
   if (car.status !== 'available') return car.status;
   if (activeRisks[0]) return activeRisks[0];
   if (car.holdKind === 'lot') return 'auction';
-  return car.loanAvailable && car.listed ? null : 'not_offered';
+  // A handover needs legal checks, and only a VIN has them.
+  return car.loanAvailable && car.listed && car.vin !== null ? null : 'not_offered';
 }

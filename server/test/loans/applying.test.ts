@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { proofFrom } from '../identity/portal';
+import { newVin, publishCar } from '../support/cars';
 import { ok, outcome } from '../support/client';
 import { useLoanDesk } from './desk';
 import {
@@ -81,6 +82,16 @@ describe('starting', () => {
     const refusal = { code: 'car_unavailable', details: { block } };
     expect((await desk.staff.post('/loans', { carId: car.id })).body.error).toMatchObject(refusal);
     expect((await quote(car)).body.error).toMatchObject(refusal);
+  });
+
+  it('is refused until the car has a VIN, without which it could not be handed over', async () => {
+    const car = await publishCar(desk.staff, { vin: null, loanAvailable: true });
+    const start = () => outcome(desk.staff.post('/loans', { carId: car.id }));
+    expect(car).toMatchObject({ loanBlock: 'not_offered', fromMonthlyRub: null });
+    expect(await start()).toBe('409 car_unavailable');
+
+    await editCar(car, { vin: newVin() });
+    expect(await start()).toBe('200');
   });
 });
 

@@ -3,7 +3,7 @@ import {
   MAX_CAR_PHOTOS,
   type StaffCar,
 } from '@car-marketplace/contract/catalog/records';
-import { type Control, useController } from 'react-hook-form';
+import { type Control, useController, useWatch } from 'react-hook-form';
 
 import { useCarOptions } from '../../hooks/carWords';
 import { useDealerships } from '../../hooks/dealerships';
@@ -93,6 +93,7 @@ export function SaleFields({ control, car }: FieldsProps) {
   const t = useT();
   const options = useCarOptions();
   const dealerships = useDealerships();
+  const vin = useWatch({ control, name: 'vin' });
   return (
     <Section title={t('stock.sale')}>
       <Card>
@@ -117,6 +118,7 @@ export function SaleFields({ control, car }: FieldsProps) {
           control={control}
           name="loanAvailable"
           label={t('catalog.filters.loanAvailable')}
+          hint={vin?.trim() ? undefined : t('stock.loanNeedsVin')}
         />
         {car && !car.hold && (
           <>

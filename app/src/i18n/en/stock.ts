@@ -15,6 +15,7 @@ export const stock = {
   photosHint: 'The first one is the cover. Without photos, a drawing is shown.',
   hiddenPhotos: 'Photos from the feed that the app may not show: {{hidden}}. They are kept.',
   vinHint: 'History checks find the car by its VIN',
+  loanNeedsVin: 'Buyers are offered no loan until the car has a VIN',
   notStated: 'Not stated',
   listed: 'Listed in the catalog',
   offSale: 'Buyers cannot buy this car. If it is back in stock, relist it.',

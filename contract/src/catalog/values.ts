@@ -42,3 +42,6 @@ export type CarStatus = (typeof CAR_STATUSES)[number];
 
 export const CAR_SORTS = ['newest', 'price_asc', 'price_desc', 'year_desc', 'mileage_asc'] as const;
 export type CarSort = (typeof CAR_SORTS)[number];
+
+/** A car that is back in stock sooner than this was not really sold. */
+export const SALE_SETTLES_DAYS = 30;

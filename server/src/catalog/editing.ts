@@ -10,7 +10,7 @@ import { carsChanged, carsPublished } from './events';
 import { isFree, lockCar } from './holds';
 import { newCar } from './newCar';
 import { isShownPhoto } from './photos';
-import { saleOf } from './sales';
+import { returnOf, saleOf } from './sales';
 import type { Speller } from './speller';
 import { cars, ONE_CAR_A_VIN, type CarRow } from './tables';
 
@@ -50,6 +50,7 @@ export function editCar(
       city: speller.spellCity(form.city ?? home.city),
       photos: withHiddenPhotos(edited.photos, before, platform.config.photoHosts),
       ...(edited.status === 'sold' && before.status !== 'sold' && saleOf(edited.priceRub, now)),
+      ...(edited.status !== 'sold' && before.status === 'sold' && returnOf(before, now)),
       ...(isRelisted && { publishedAt: now }),
       // Otherwise its feed would undo what staff decided.
       ...(edited.listed !== before.listed && { feed: null }),

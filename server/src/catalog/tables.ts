@@ -53,7 +53,7 @@ export const cars = pgTable(
     holdKind: text({ enum: HOLD_KINDS }),
     /** The id of the lot or loan application that holds the car. */
     holdId: uuid(),
-    /** Its latest sale. A car that comes back keeps it, for valuation. */
+    /** Its latest sale. A car that comes back keeps it, for valuation: see `returnOf`. */
     soldAt: instantColumn(),
     soldPriceRub: integer(),
     /** The named feed that lists and unlists it. */

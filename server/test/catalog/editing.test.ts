@@ -66,8 +66,18 @@ describe('publishing and editing', () => {
   it('records a sale at the price of the day, and keeps it when the car comes back', async () => {
     const car = await publishCar(staff, { model: 'Sorento' });
     await ok(edit(car, { status: 'sold', priceRub: 1_150_000 }));
+    await server.advance(30 * 86_400);
     await ok(edit(car, { status: 'available', priceRub: 900_000 }));
     expect(await salesOf(car)).toEqual([1_150_000]);
+  });
+
+  it.each(['available', 'reserved'])('forgets a sale if the car is soon %s again', async status => {
+    const car = await publishCar(staff, { model: 'Soul' });
+    await ok(edit(car, { status: 'sold' }));
+    await server.advance(29 * 86_400);
+    expect(await salesOf(car)).toEqual([car.priceRub]);
+    await ok(edit(car, { status }));
+    expect(await salesOf(car)).toEqual([]);
   });
 });
 

@@ -1,4 +1,5 @@
 import type { CarForm, StaffCar } from '@car-marketplace/contract/catalog/records';
+import { SALE_SETTLES_DAYS } from '@car-marketplace/contract/catalog/values';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -77,7 +78,11 @@ export function StockEditor({ car }: { car?: StaffCar }) {
         <Notice tone="warning" title={t(`stock.hold.${car.hold}`)} text={t('stock.held')} />
       )}
       {isOffSale && (
-        <Notice text={t('stock.offSale')}>
+        <Notice
+          text={t(car.status === 'sold' ? 'stock.sold' : 'stock.offSale', {
+            days: SALE_SETTLES_DAYS,
+          })}
+        >
           <Button label={t('stock.relist')} disabled={photosPending} onPress={relist} />
         </Notice>
       )}

@@ -19,6 +19,7 @@ export const stock = {
   notStated: 'Not stated',
   listed: 'Listed in the catalog',
   offSale: 'Buyers cannot buy this car. If it is back in stock, relist it.',
+  sold: 'If this car is back in stock, relist it. A sale undone within {{days}} days does not count in valuations.',
   relist: 'Relist',
   openOther: 'Open that car',
   checkFields: 'Check the marked fields',

@@ -1,14 +1,13 @@
-import type { HistoryCheck } from '@car-marketplace/contract/history/checks';
 import { LEGAL_RISK_TYPES } from '@car-marketplace/contract/history/verdicts';
 
 import { compareDates } from './canonical';
 import { mergeAccidents, mergeOwners, mergeServiceRecords, mergeUsage } from './findings';
 import { readLegalSection } from './legalSection';
 import { collectReadings } from './mileage';
-import { latestInstant, readSection } from './sections';
+import { type EnteredCheck, knownBy, latestInstant, readSection } from './sections';
 
 /** What the checks say together, before the listing and the time come into it. */
-export function establishFacts(checks: readonly HistoryCheck[]) {
+export function establishFacts(checks: readonly EnteredCheck[]) {
   const sections = {
     accidents: readSection(checks, 'accidents'),
     pledge: readLegalSection(checks, 'pledge'),
@@ -29,7 +28,7 @@ export function establishFacts(checks: readonly HistoryCheck[]) {
     readings: collectReadings([...sections.mileage.answers, ...sections.service.answers]),
     owners: mergeOwners(sections.owners.answers),
     usage: mergeUsage(sections.usage.answers),
-    updatedAt: latestInstant(checks.map(({ checkedAt }) => Date.parse(checkedAt))),
+    updatedAt: latestInstant(checks.map(knownBy)),
   };
 }
 

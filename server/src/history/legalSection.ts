@@ -1,21 +1,20 @@
-import type { HistoryCheck } from '@car-marketplace/contract/history/checks';
 import type { LegalRisk } from '@car-marketplace/contract/history/records';
 import { isOwnSource, LEGAL_FRESH_DAYS } from '@car-marketplace/contract/history/values';
 import type { LegalRiskType } from '@car-marketplace/contract/history/verdicts';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { mergeLegalRisks } from './findings';
-import { readSection, type SectionStatus } from './sections';
+import { type EnteredCheck, readSection, type SectionStatus } from './sections';
 
 /** Our own record of one risk says nothing of any other that the car may have. */
-function isSingleRecord(check: HistoryCheck, type: LegalRiskType): boolean {
+function isSingleRecord(check: EnteredCheck, type: LegalRiskType): boolean {
   const answer = check[type];
   return isOwnSource(check.source) && Array.isArray(answer) && answer.length > 0;
 }
 
 /** With no active risk a section vouches for the car, so only a check of all of it can date it. */
 export function readLegalSection(
-  checks: readonly HistoryCheck[],
+  checks: readonly EnteredCheck[],
   type: LegalRiskType,
 ): { risks: LegalRisk[]; check: SectionStatus } {
   const { answers, check } = readSection(checks, type);

@@ -1,4 +1,3 @@
-import type { HistoryCheck } from '@car-marketplace/contract/history/checks';
 import type { VinReport } from '@car-marketplace/contract/history/records';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
@@ -6,6 +5,7 @@ import { prepared } from '../platform/database/prepared';
 import { lockName } from '../platform/database/queries';
 import type { Queryable, Transaction } from '../platform/database/types';
 import { buildReport, type Listing } from './report';
+import type { EnteredCheck } from './sections';
 import { historyChecks } from './tables';
 
 /** Every write to a VIN's history holds this lock. Take it after the car's row, never before. */
@@ -14,18 +14,19 @@ export function lockHistory(tx: Transaction, vin: string): Promise<void> {
 }
 
 const checksOfVin = prepared('checks_of_vin', db => {
-  const { vin, source, checkedAt, answers, retractedAt } = historyChecks;
+  const { vin, source, checkedAt, enteredAt, answers, retractedAt } = historyChecks;
   return db
-    .select({ source, checkedAt, answers })
+    .select({ source, checkedAt, enteredAt, answers })
     .from(historyChecks)
     .where(and(eq(vin, sql.placeholder('vin')), isNull(retractedAt)));
 });
 
-export async function loadChecks(db: Queryable, vin: string): Promise<HistoryCheck[]> {
+export async function loadChecks(db: Queryable, vin: string): Promise<EnteredCheck[]> {
   const rows = await checksOfVin(db).execute({ vin });
   return rows.map(row => ({
     source: row.source,
     checkedAt: row.checkedAt.toISOString(),
+    enteredAt: row.enteredAt.toISOString(),
     ...row.answers,
   }));
 }

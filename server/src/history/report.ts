@@ -1,4 +1,3 @@
-import type { HistoryCheck } from '@car-marketplace/contract/history/checks';
 import type { SectionCheck, VinReport } from '@car-marketplace/contract/history/records';
 import { LEGAL_RISK_TYPES } from '@car-marketplace/contract/history/verdicts';
 import { millisecondsInDay } from 'date-fns/constants';
@@ -7,7 +6,7 @@ import { concernsOf, digestOf, verdictOf } from './digest';
 import { establishFacts } from './facts';
 import { freshUntil } from './legalSection';
 import { judgeMileage } from './mileage';
-import type { SectionStatus } from './sections';
+import type { EnteredCheck, SectionStatus } from './sections';
 import { buildTimeline } from './timeline';
 
 /** All that history knows of a car. The mileage is null for a VIN whose car has not arrived. */
@@ -26,7 +25,7 @@ function perishable({ check }: { check: SectionStatus }, now: Date): SectionChec
 
 /** Neither the order of the checks nor their repetition changes the report. */
 export function buildReport(
-  checks: readonly HistoryCheck[],
+  checks: readonly EnteredCheck[],
   listing: Listing,
   now: Date,
 ): VinReport {

@@ -4,6 +4,14 @@ import { type HistorySection, isOwnSource } from '@car-marketplace/contract/hist
 
 import { canonicalJson, compareText, distinctSorted } from './canonical';
 
+/** A check, with the moment at which we stored it if we have. */
+export type EnteredCheck = HistoryCheck & { enteredAt?: string };
+
+/** A source that names no time zone may be hours ahead, but it did not check after we heard of it. */
+export function knownBy({ checkedAt, enteredAt = checkedAt }: EnteredCheck): number {
+  return Math.min(Date.parse(checkedAt), Date.parse(enteredAt));
+}
+
 /** One source's list for one section. */
 export interface Answer<F> {
   source: string;
@@ -26,15 +34,22 @@ function inCanonicalOrder<T>(values: readonly T[]): T[] {
   return [...distinct].sort(([a], [b]) => compareText(a, b)).map(([, value]) => value);
 }
 
+/** With the time by its source's own clock, which orders that source's answers rightly. */
+type StatedAnswer<F> = Answer<F> & { statedAt: number };
+
 /** A source's latest answer replaces its earlier ones. Our own records all stand. */
-function standing<F>(answers: Answer<F>[]): Answer<F>[] {
+function standing<F>(answers: StatedAnswer<F>[]): Answer<F>[] {
   const latest = new Map<string, number>();
-  for (const { source, checkedAt } of answers) {
-    latest.set(source, Math.max(checkedAt, latest.get(source) ?? checkedAt));
+  for (const { source, statedAt } of answers) {
+    latest.set(source, Math.max(statedAt, latest.get(source) ?? statedAt));
   }
   const current = answers
-    .filter(({ source, checkedAt }) => isOwnSource(source) || checkedAt === latest.get(source))
-    .map(answer => ({ ...answer, findings: inCanonicalOrder(answer.findings) }));
+    .filter(({ source, statedAt }) => isOwnSource(source) || statedAt === latest.get(source))
+    .map(({ source, checkedAt, findings }) => ({
+      source,
+      checkedAt,
+      findings: inCanonicalOrder(findings),
+    }));
   return inCanonicalOrder(current).sort((a, b) => b.checkedAt - a.checkedAt);
 }
 
@@ -43,16 +58,16 @@ export function latestInstant(moments: readonly number[]): string | null {
 }
 
 export function readSection<S extends HistorySection>(
-  checks: readonly HistoryCheck[],
+  checks: readonly EnteredCheck[],
   section: S,
 ): Section<FindingOf<S>> {
-  const given: Answer<FindingOf<S>>[] = [];
+  const given: StatedAnswer<FindingOf<S>>[] = [];
   const failures: { source: string; checkedAt: number }[] = [];
   for (const check of checks) {
     const findings = check[section] as FindingOf<S>[] | 'unavailable' | undefined;
-    const origin = { source: check.source, checkedAt: Date.parse(check.checkedAt) };
+    const origin = { source: check.source, checkedAt: knownBy(check) };
     if (findings === 'unavailable') failures.push(origin);
-    else if (findings) given.push({ ...origin, findings });
+    else if (findings) given.push({ ...origin, statedAt: Date.parse(check.checkedAt), findings });
   }
 
   const answers = standing(given);

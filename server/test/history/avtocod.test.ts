@@ -57,6 +57,13 @@ it("reads the same from the API's wrappers, and after a byte order mark", () => 
   }
 });
 
+it('reads dates and times without leading zeros', () => {
+  const items = [{ date: { event: '2021-2-3 4:5:6' }, in_pledge: true }];
+  expect(checksOf({ pledges: { date: { update: '2025-3-9 8:0:7' }, items } })).toMatchObject([
+    { checkedAt: '2025-03-09T08:00:07Z', pledge: [{ date: '2021-02-03' }] },
+  ]);
+});
+
 describe('a block without items', () => {
   const stateOf = (section, blocks) =>
     reportOf({ ownership: { history: { date, items: [] } }, ...blocks }).checks[section].state;

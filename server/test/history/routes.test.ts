@@ -194,6 +194,36 @@ it('imports a folder of Avtocod reports, goes on past a bad one, and changes not
   expect(await fileOf(named)).toEqual(imported);
 }, 90_000);
 
+describe('an Avtocod report whose clock is ahead of ours', () => {
+  function reportAhead(hours, isWanted) {
+    const update = new Date(Number(server.platform.clock.now()) + hours * 3_600_000);
+    const date = { update: update.toISOString().slice(0, 19).replace('T', ' ') };
+    return { stealings: { date, is_wanted: isWanted, items: [] } };
+  }
+  const load = (vin, report) => ok(staff.post(`/staff/history/${vin}/avtocod`, report));
+  const isBlocked = async vin => (await fileOf(vin)).report.verdict === 'blocked';
+
+  it('gives way to a lift that staff enter after it, also when it is imported again', async () => {
+    const [vin, report] = [newVin(), reportAhead(3, true)];
+    await load(vin, report);
+    expect(await isBlocked(vin)).toBe(true);
+
+    await server.advance(60);
+    await ok(post(vin, { source: 'staff', wanted: [{ active: false }] }));
+    await server.advance(60);
+    await load(vin, report);
+    expect(await isBlocked(vin)).toBe(false);
+  });
+
+  it('is not replaced by an older one that is imported later', async () => {
+    const vin = newVin();
+    await load(vin, reportAhead(3, true));
+    await server.advance(60);
+    await load(vin, reportAhead(2, false));
+    expect(await isBlocked(vin)).toBe(true);
+  });
+});
+
 it('shares a long report as a PDF, with its table titles on every page', async () => {
   const car = await publishCar(staff);
   const service = Array.from({ length: 90 }, (_, n) => ({

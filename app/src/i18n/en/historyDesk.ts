@@ -19,6 +19,7 @@ export const historyDesk = {
   entries: 'Checks',
   noEntries: 'Nothing has been entered for this VIN yet.',
   enteredBy: 'Entered by {{name}}, {{date}}',
+  ahead: 'The source’s clock is ahead of ours, so this check counts from when it came in.',
   imported: 'Imported {{date}}',
   retract: 'Retract',
   retracted: 'Retracted by {{name}}, {{date}}',

@@ -22,6 +22,7 @@ export const historyDesk: Russian<typeof english> = {
   entries: 'Проверки',
   noEntries: 'По этому VIN пока ничего не внесено.',
   enteredBy: 'Автор записи: {{name}}, {{date}}',
+  ahead: 'Часы источника опережают наши, поэтому временем проверки считается время загрузки.',
   imported: 'Загружено {{date}}',
   retract: 'Отозвать',
   retracted: 'Отозвано: {{name}}, {{date}}',

@@ -28,9 +28,14 @@ function items<Shape extends z.ZodRawShape>(shape: Shape) {
     .optional();
 }
 
+/** The format lets a month, a day or an hour have one digit. */
+function padded(stamp: string): string {
+  return stamp.replace(/(?<=[- :])\d(?!\d)/g, '0$&');
+}
+
 /** `2019-05-16 22:10:00` or `2019-05-16`. The format names no time zone; we read it as UTC. */
 function toInstant(stamp: string): string {
-  const [date, time = '00:00:00'] = stamp.split(/[ T]/);
+  const [date, time = '00:00:00'] = padded(stamp).split(/[ T]/);
   return `${date}T${/[Z+-]/.test(time) ? time : `${time}Z`}`;
 }
 
@@ -43,7 +48,7 @@ export function avtocodFormat(now: Date) {
   const hasCome = (moment: string) => !(Date.parse(moment) > latest);
   const anyDay = z
     .string()
-    .transform(stamp => stamp.slice(0, 10))
+    .transform(stamp => padded(stamp).slice(0, 10))
     .pipe(isoDate);
   const day = anyDay.refine(hasCome, 'future_date').nullish();
   const plannedDay = anyDay.nullish();

@@ -35,6 +35,7 @@ export function CheckEntry({ entry }: { entry: StoredCheck }) {
   const { t, format } = words;
   const retract = useRetractCheck();
   const { enteredBy: name, retractedAt } = entry;
+  const isAhead = !isOwnSource(entry.source) && entry.checkedAt > entry.enteredAt;
   return (
     <Card testID="history-entry" style={styles.entry}>
       <Stack gap="xs">
@@ -48,6 +49,7 @@ export function CheckEntry({ entry }: { entry: StoredCheck }) {
             }),
           )}
         </Footnote>
+        {isAhead && <Footnote>{t('historyDesk.ahead')}</Footnote>}
       </Stack>
       {HISTORY_SECTIONS.map(section => {
         const answer = entry[section];

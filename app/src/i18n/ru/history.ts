@@ -1,3 +1,13 @@
+import {
+  OWNER_NAMES,
+  PLACE_NAMES,
+  RISK_NAMES,
+  SEVERITY_NAMES,
+  SOURCE_NAMES,
+  STATE_NAMES,
+  USAGE_NAMES,
+} from '@car-marketplace/contract/history/russian';
+
 import type { history as english } from '../en/history';
 import type { Russian } from '../translation';
 
@@ -55,12 +65,7 @@ export const history: Russian<typeof english> = {
     usage: 'Такси, каршеринг, лизинг',
     service: 'Обслуживание',
   },
-  states: {
-    clear: 'Нет записей',
-    unavailable: 'Не удалось проверить',
-    not_checked: 'Ещё не проверено',
-    stale: 'Проверка устарела',
-  },
+  states: { ...STATE_NAMES, stale: 'Проверка устарела' },
   stateHints: {
     unavailable: 'Источник не ответил. Это не значит, что записей нет.',
     not_checked: 'Источники ещё не запрашивали. Это не значит, что записей нет.',
@@ -75,37 +80,16 @@ export const history: Russian<typeof english> = {
     summary_few: '{{count}} ДТП, {{severity}}',
     summary_many: '{{count}} ДТП, {{severity}}',
     summary_other: '{{count}} ДТП, {{severity}}',
-    severities: {
-      minor: 'Лёгкие повреждения',
-      moderate: 'Средние повреждения',
-      severe: 'Тяжёлые повреждения',
-      unknown: 'Есть повреждения',
-    },
+    severities: SEVERITY_NAMES,
     derived: 'Тяжесть определена по кодам повреждений.',
     noPlaces: 'В записи не указано, что именно повреждено.',
     unreadCodes: 'Нерасшифрованные коды: {{codes}}',
     drawing: 'Автомобиль, вид сверху. Повреждения: {{places}}',
     front: 'Перед',
-    places: {
-      front_right: 'Спереди справа',
-      front_side_right: 'Правое переднее крыло или дверь',
-      rear_side_right: 'Правое заднее крыло или дверь',
-      rear_right: 'Сзади справа',
-      rear_left: 'Сзади слева',
-      rear_side_left: 'Левое заднее крыло или дверь',
-      front_side_left: 'Левое переднее крыло или дверь',
-      front_left: 'Спереди слева',
-      roof: 'Крыша',
-      underbody: 'Днище',
-      body_deformed: 'Деформация кузова',
-      engine_displaced: 'Смещение двигателя',
-      front_axle_displaced: 'Смещение переднего моста',
-      rear_axle_displaced: 'Смещение заднего моста',
-      fire: 'Возгорание',
-    },
+    places: PLACE_NAMES,
   },
   legal: {
-    types: { pledge: 'Залог', restriction: 'Запрет регистрации', wanted: 'Розыск' },
+    types: RISK_NAMES,
     having: { pledge: 'залог', restriction: 'запрет регистрации', wanted: 'розыск' },
     meanings: {
       pledge:
@@ -144,11 +128,11 @@ export const history: Russian<typeof english> = {
     count_many: '{{count}} владельцев',
     count_other: '{{count}} владельца',
     ordinal: '{{number}}-й владелец',
-    kinds: { person: 'Физическое лицо', company: 'Организация', unknown: 'Тип не указан' },
+    kinds: OWNER_NAMES,
     bar: 'Периоды владения и коммерческого использования. Они перечислены ниже.',
   },
   usage: {
-    kinds: { taxi: 'Такси', carsharing: 'Каршеринг', leasing: 'Лизинг' },
+    kinds: USAGE_NAMES,
     meanings: {
       taxi: 'В такси автомобиль изнашивается быстрее обычного.',
       carsharing: 'Разные водители и короткие поездки ускоряют износ.',
@@ -183,23 +167,5 @@ export const history: Russian<typeof english> = {
     lifted: { pledge: 'Залог снят', restriction: 'Запрет снят', wanted: 'Розыск прекращён' },
   },
   changes: { added: 'Новое', changed: 'Изменилось', removed: 'Отозвано' },
-  sources: {
-    staff: 'Сотрудник дилера',
-    own_workshop: 'Наш сервис',
-    listing: 'Это объявление',
-    traffic_police: 'Госавтоинспекция',
-    pledge_register: 'Реестр залогов',
-    bailiffs: 'Судебные приставы',
-    insurers: 'Страховые компании',
-    inspection: 'Техосмотр',
-    dealer_service: 'Дилерский сервис',
-    taxi_register: 'Реестр такси',
-    avtocod: 'Автокод',
-    avtocod_insurers: 'Автокод (страховые случаи)',
-    avtocod_repairs: 'Автокод (расчёты ремонта)',
-    avtocod_notary: 'Автокод (нотариальная палата)',
-    avtocod_credit_bureau: 'Автокод (НБКИ)',
-    avtocod_carsharing: 'Автокод (каршеринг)',
-    avtocod_leasing: 'Автокод (лизинг)',
-  },
+  sources: SOURCE_NAMES,
 };

@@ -6,9 +6,10 @@ import {
 import { damagedPlaces, unknownDamageCodes } from '@car-marketplace/contract/history/damage';
 import { plotMileage } from '@car-marketplace/contract/history/mileagePlot';
 import type { Accident, MileageReading } from '@car-marketplace/contract/history/records';
+import { PLACE_NAMES, SEVERITY_NAMES } from '@car-marketplace/contract/history/russian';
 
 import { CONTENT_WIDTH, INK, type PdfBlock, type PdfShape } from '../../platform/pdf/document';
-import { day, kilometres, PLACES, SEVERITY_NAMES, sourceNames } from './wording';
+import { day, kilometres, sourceNames } from './wording';
 
 const CAR_SCALE = 0.45;
 
@@ -23,7 +24,7 @@ const CAR_PAINT: Record<CarLayer['role'], { fill?: string; stroke?: string; line
   };
 
 function describeDamage({ damageCodes, severity, severityDerived, number, sources }: Accident) {
-  const places = damagedPlaces(damageCodes).map(place => PLACES[place]);
+  const places = damagedPlaces(damageCodes).map(place => PLACE_NAMES[place].toLowerCase());
   const unread = unknownDamageCodes(damageCodes);
   return [
     places.length > 0 ? `Повреждения: ${places.join(', ')}.` : 'Места повреждений не указаны.',
@@ -36,7 +37,7 @@ function describeDamage({ damageCodes, severity, severityDerived, number, source
 
 /** The car with its damaged zones, and the same in words beside it. */
 export function accidentBlocks(accident: Accident): PdfBlock[] {
-  const title = `${day(accident.date)}: ${SEVERITY_NAMES[accident.severity]}`;
+  const title = `${day(accident.date)}: ${SEVERITY_NAMES[accident.severity].toLowerCase()}`;
   const lines = describeDamage(accident);
   if (damagedPlaces(accident.damageCodes).length === 0) {
     return [

@@ -1,14 +1,16 @@
-import type { DamagePlace } from '@car-marketplace/contract/history/damage';
+import {
+  OWNER_NAMES,
+  RISK_NAMES,
+  SOURCE_NAMES,
+  STATE_NAMES,
+  USAGE_NAMES,
+} from '@car-marketplace/contract/history/russian';
 import {
   type HistoryConcern,
   type HistorySection,
   isNamedSource,
   type MileageVerdict,
-  type NamedSource,
-  type OwnerKind,
   type SectionState,
-  type Severity,
-  type UsageKind,
 } from '@car-marketplace/contract/history/values';
 import type { HistoryVerdict, LegalRiskType } from '@car-marketplace/contract/history/verdicts';
 
@@ -30,51 +32,19 @@ export const CONCERNS: Record<HistoryConcern, string> = {
 
 export const SECTIONS: Record<HistorySection, string> = {
   accidents: 'ДТП',
-  pledge: 'Залог',
-  restriction: 'Запрет регистрации',
-  wanted: 'Розыск',
+  ...RISK_NAMES,
   service: 'Обслуживание',
   mileage: 'Записи о пробеге',
   owners: 'Владельцы',
   usage: 'Такси, каршеринг, лизинг',
 };
 
-export const STATES: Record<SectionState, string> = {
-  found: 'Есть записи',
-  clear: 'Нет записей',
-  unavailable: 'Не удалось проверить',
-  not_checked: 'Ещё не проверено',
-};
+export const STATES: Record<SectionState, string> = { ...STATE_NAMES, found: 'Есть записи' };
 
 export const RISK_MEANINGS: Record<LegalRiskType, string> = {
   pledge: 'Кредитор может забрать автомобиль за чужой долг даже после покупки.',
   restriction: 'Автомобиль не поставят на учёт, пока запрет не снят.',
   wanted: 'Полиция может изъять автомобиль.',
-};
-
-export const SEVERITY_NAMES: Record<Severity, string> = {
-  minor: 'лёгкие повреждения',
-  moderate: 'средние повреждения',
-  severe: 'тяжёлые повреждения',
-  unknown: 'повреждения зафиксированы',
-};
-
-export const PLACES: Record<DamagePlace, string> = {
-  front_right: 'перед справа',
-  front_side_right: 'правое переднее крыло или дверь',
-  rear_side_right: 'правое заднее крыло или дверь',
-  rear_right: 'зад справа',
-  rear_left: 'зад слева',
-  rear_side_left: 'левое заднее крыло или дверь',
-  front_side_left: 'левое переднее крыло или дверь',
-  front_left: 'перед слева',
-  roof: 'крыша',
-  underbody: 'днище',
-  body_deformed: 'деформация кузова',
-  engine_displaced: 'смещение двигателя',
-  front_axle_displaced: 'смещение переднего моста',
-  rear_axle_displaced: 'смещение заднего моста',
-  fire: 'возгорание',
 };
 
 export const MILEAGE_VERDICT_NAMES: Record<MileageVerdict, string> = {
@@ -84,37 +54,10 @@ export const MILEAGE_VERDICT_NAMES: Record<MileageVerdict, string> = {
   rollback: 'Признаки скрутки пробега.',
 };
 
-export const PERIOD_KINDS: Record<OwnerKind | UsageKind, string> = {
-  person: 'Физическое лицо',
-  company: 'Юридическое лицо',
-  unknown: 'Не указан',
-  taxi: 'Такси',
-  carsharing: 'Каршеринг',
-  leasing: 'Лизинг',
-};
-
-const SOURCES: Record<NamedSource, string> = {
-  staff: 'Сотрудник дилера',
-  own_workshop: 'Наш сервис',
-  listing: 'Объявление',
-  traffic_police: 'Госавтоинспекция',
-  pledge_register: 'Реестр залогов',
-  bailiffs: 'Судебные приставы',
-  insurers: 'Страховые компании',
-  inspection: 'Техосмотр',
-  dealer_service: 'Дилерский сервис',
-  taxi_register: 'Реестр такси',
-  avtocod: 'Автокод',
-  avtocod_insurers: 'Автокод: страховые случаи',
-  avtocod_repairs: 'Автокод: расчёты ремонта',
-  avtocod_notary: 'Автокод: нотариальная палата',
-  avtocod_credit_bureau: 'Автокод: НБКИ',
-  avtocod_carsharing: 'Автокод: каршеринг',
-  avtocod_leasing: 'Автокод: лизинг',
-};
+export const PERIOD_KINDS = { ...OWNER_NAMES, ...USAGE_NAMES };
 
 export function sourceNames(sources: readonly string[]): string {
-  return sources.map(source => (isNamedSource(source) ? SOURCES[source] : source)).join(', ');
+  return sources.map(source => (isNamedSource(source) ? SOURCE_NAMES[source] : source)).join(', ');
 }
 
 /** A date, or an instant's day in UTC, as 31.12.2026. */

@@ -138,6 +138,17 @@ describe('after the signature', () => {
     expect(await screen.findByText('Верста Банк')).toBeOnTheScreen();
   });
 
+  it('deleting the account names the loan that prevents it, and leads there', async () => {
+    const { car } = await openLoanAt(server, 'signed');
+    await restartApp({ path: 'profile/edit' });
+    await press('Delete account');
+    await press('Delete for good');
+    await screen.findByText(new RegExp(`signed a loan for the Toyota Camry, ${car.year}`));
+
+    await press('View your loan');
+    expect(await screen.findByRole('button', { name: 'Withdraw from the loan' })).toBeOnTheScreen();
+  });
+
   it('Profile > Loans has the documents and the timeline, and withdrawing frees the car', async () => {
     const { car } = await publishLoanCar(server);
     const buyer = await server.newUser();

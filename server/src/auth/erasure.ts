@@ -1,7 +1,9 @@
+import type { DeletionBlocker } from '@car-marketplace/contract/auth/errors';
 import { addMinutes } from 'date-fns';
 import { eq, inArray, lte } from 'drizzle-orm';
 
 import type { Platform } from '../platform/platform';
+import { Refusal } from '../platform/refusal';
 import { idempotentWrites } from '../platform/tables';
 import { accountErased } from './events';
 import { endSessions } from './sessions';
@@ -9,6 +11,11 @@ import { sessions, signInCodes, users } from './tables';
 
 /** Longer than any request may take. */
 const STRAGGLER_MINUTES = 5;
+
+export function accountInUse(details: DeletionBlocker): Refusal {
+  const message = `The ${details.kind} for ${details.car} is not settled yet`;
+  return new Refusal('account_in_use', message, { details });
+}
 
 function erase(platform: Platform, userId: string, eraseAgainAt: Date | null): Promise<void> {
   return platform.transaction(async tx => {

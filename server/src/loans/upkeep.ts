@@ -1,7 +1,9 @@
+import { carWithYear } from '@car-marketplace/contract/garage/records';
 import { ERASE_AFTER_DAYS } from '@car-marketplace/contract/loans/limits';
 import { subHours } from 'date-fns';
 import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
 
+import { accountInUse } from '../auth/erasure';
 import { accountErased } from '../auth/events';
 import { carsChanged } from '../catalog/events';
 import { lockCar } from '../catalog/holds';
@@ -9,7 +11,6 @@ import { prepared } from '../platform/database/prepared';
 import { isAnyOf } from '../platform/database/queries';
 import type { Transaction } from '../platform/database/types';
 import type { Platform } from '../platform/platform';
-import { Refusal } from '../platform/refusal';
 import { expiryAfterChange } from './eligibility';
 import { AWAITS_ERASURE, IS_OPEN, loanContracts, loans } from './tables';
 import { expire, hasLapsed, type LoanChanges, recordLapse } from './transitions';
@@ -50,13 +51,12 @@ async function followCars(tx: Transaction, carIds: string[], now: Date): Promise
 async function eraseAllButContracts(tx: Transaction, userId: string): Promise<void> {
   const ofUser = eq(loans.userId, userId);
   const own = await tx
-    .select({ handover: loans.handoverStatus })
+    .select({ id: loans.id, car: loans.car, handover: loans.handoverStatus })
     .from(loans)
     .where(ofUser)
     .for('update');
-  if (own.some(({ handover }) => handover === 'pending')) {
-    throw new Refusal('account_in_use', 'A signed loan awaits its handover');
-  }
+  const pending = own.find(({ handover }) => handover === 'pending');
+  if (pending) throw accountInUse({ kind: 'loan', id: pending.id, car: carWithYear(pending.car) });
   await tx.delete(loans).where(and(ofUser, ne(loans.status, 'signed')));
   await tx.update(loans).set({ answers: null, previousAnswers: null }).where(ofUser);
 }

@@ -193,13 +193,14 @@ describe('ending', () => {
 it('keeps the account of a leader or a winner, and lets an outbid user go', async () => {
   const lot = await openLot(server, staff);
   const [outbid, leader] = [await server.signIn(), await server.signIn()];
+  const blockedBy = kind => ({ code: 'account_in_use', details: { kind, id: lot.id } });
   await ok(bid(outbid, lot, 810_000));
-  expect(await outcome(outbid.delete('/me'))).toBe('409 account_in_use');
+  expect((await outbid.delete('/me')).body.error).toMatchObject(blockedBy('bid'));
   await ok(bid(leader, lot, 820_000));
   expect(await outcome(outbid.delete('/me'))).toBe('200');
 
   await server.advance(HOUR);
-  expect(await outcome(leader.delete('/me'))).toBe('409 account_in_use');
+  expect((await leader.delete('/me')).body.error).toMatchObject(blockedBy('win'));
   await ok(staff.post(`/staff/lots/${lot.id}/collect`));
   expect(await outcome(leader.delete('/me'))).toBe('200');
 });

@@ -15,8 +15,7 @@ export const auth = {
     wrong_code: 'Wrong code. Check the SMS and try again.',
     code_expired: 'This code is no longer valid. Ask for a new one.',
     session_ended: 'Your session has ended. Please sign in again.',
-    account_in_use:
-      'Something of yours is still in progress, such as a booking, a bid or a loan. Finish or cancel it first.',
+    account_in_use: 'A loan or a bid of yours is not settled yet.',
   },
   changePhone: 'Change number',
 };

@@ -23,7 +23,13 @@ export const profile = {
   erase: 'Delete account',
   eraseQuestion: 'Delete your account?',
   eraseHint:
-    'Your personal data, cars, searches and chats will be erased. We have to keep signed loan contracts. This cannot be undone.',
+    'Your personal data, cars, searches and chats will be erased, and your bookings and requests cancelled. We have to keep signed loan contracts. This cannot be undone.',
   eraseConfirm: 'Delete for good',
+  eraseBlocked: 'Your account cannot be deleted yet',
+  blockers: {
+    loan: 'You have signed a loan for the {{car}}. Collect the car, or withdraw from the loan, first.',
+    bid: 'Your bid for the {{car}} is the highest, and a bid cannot be taken back. Wait until it is topped or the auction ends.',
+    win: 'You won the {{car}} at auction. Collect it, or ask the dealership to cancel the purchase, first.',
+  },
   erased: 'Your account has been deleted',
 };

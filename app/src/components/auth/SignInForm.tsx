@@ -1,8 +1,8 @@
-import { displayPhone } from '@car-marketplace/contract/phone';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useT } from '../../i18n';
+import { unbrokenPhone } from '../../utils/phones';
 import { radius, space, themed } from '../../theme';
 import { Button, Card, Icon, Screen, Stack, Text } from '../ui';
 import { CodeStep } from './CodeStep';
@@ -32,7 +32,7 @@ export function SignInForm({ title }: { title?: string }) {
         </Text>
         <Text color="secondary" centered>
           {awaited
-            ? t('auth.codeHint', { phone: displayPhone(awaited.phone) })
+            ? t('auth.codeHint', { phone: unbrokenPhone(awaited.phone) })
             : t('auth.phoneHint')}
         </Text>
       </Stack>

@@ -2,7 +2,7 @@ import type { Car } from '@car-marketplace/contract/catalog/records';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../i18n';
-import { useLargeText } from '../../theme';
+import { space, useLargeText } from '../../theme';
 import type { TypedTerms } from '../../utils/loans';
 import { GoToLotButton } from '../auctions/AuctionButtons';
 import { BookViewingButton } from '../bookings/BookViewingButton';
@@ -38,4 +38,6 @@ export function CarActionBar({ car, terms }: { car: Car; terms: TypedTerms | und
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({
+  half: { flex: 1, alignSelf: 'stretch', paddingHorizontal: space.sm },
+});

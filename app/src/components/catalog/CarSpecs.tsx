@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormat, useT } from '../../i18n';
 import { space } from '../../theme';
-import { Card, Divider, IconDisc, Row, Section, Text } from '../ui';
+import { Card, Divider, IconDisc, LabelValue, Row, Section, Text } from '../ui';
 
 export function CarSpecs({ car }: { car: Car }) {
   const t = useT();
@@ -44,14 +44,7 @@ export function CarSpecs({ car }: { car: Car }) {
         {car.vin && (
           <>
             <Divider />
-            <Row spread wrap>
-              <Text variant="small" color="secondary">
-                {t('catalog.field.vin')}
-              </Text>
-              <Text selectable variant="label">
-                {car.vin}
-              </Text>
-            </Row>
+            <LabelValue selectable label={t('catalog.field.vin')} value={car.vin} />
           </>
         )}
       </Card>

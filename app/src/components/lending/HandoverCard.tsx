@@ -1,13 +1,12 @@
 import type { HandoverCase } from '@car-marketplace/contract/loans/records';
-import { displayPhone } from '@car-marketplace/contract/phone';
 import { StyleSheet } from 'react-native';
 
 import { useDealership } from '../../hooks/dealerships';
-import { useDial } from '../../hooks/dial';
 import { useOpenSignedContract, useOpenSignedEvidence } from '../../hooks/lending';
 import { useFormat, useT } from '../../i18n';
 import { space } from '../../theme';
 import { FinancedCarRow } from '../loan/FinancedCarRow';
+import { ClientRow } from '../staff/ClientRow';
 import { Button, Buttons, Card, Divider, LabelValue, Stack, Text } from '../ui';
 
 interface HandoverCardProps {
@@ -19,7 +18,6 @@ interface HandoverCardProps {
 export function HandoverCard({ handover, onComplete, onCancel }: HandoverCardProps) {
   const t = useT();
   const format = useFormat();
-  const dial = useDial();
   const openContract = useOpenSignedContract();
   const openEvidence = useOpenSignedEvidence();
   const { car, offer, buyerName, buyerPhone, signedAt, downPaymentRub } = handover;
@@ -28,7 +26,7 @@ export function HandoverCard({ handover, onComplete, onCancel }: HandoverCardPro
     { label: t('lending.handovers.signed'), value: format.dateTime(signedAt) },
     { label: t('lending.handovers.dealership'), value: dealership?.name },
     { label: t('lending.handovers.contract'), value: handover.contractNumber },
-    { label: 'VIN', value: car.vin },
+    { label: t('catalog.field.vin'), value: car.vin },
     { label: t('lending.handovers.bank'), value: offer.bank },
     { label: t('loan.figures.amount'), value: format.rub(offer.amountRub) },
     { label: t('loan.terms.downPayment'), value: format.rub(downPaymentRub) },
@@ -49,12 +47,7 @@ export function HandoverCard({ handover, onComplete, onCancel }: HandoverCardPro
           ({ label, value }) => !!value && <LabelValue key={label} label={label} value={value} />,
         )}
       </Stack>
-      <Button
-        variant="secondary"
-        icon="phone-outline"
-        label={t('lending.handovers.call', { phone: displayPhone(buyerPhone) })}
-        onPress={() => dial(buyerPhone)}
-      />
+      <ClientRow client={{ phone: buyerPhone, name: null }} />
       <Buttons>
         <Button
           variant="neutral"

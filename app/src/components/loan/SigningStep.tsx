@@ -3,7 +3,6 @@ import type {
   LoanContract,
   LoanOffer,
 } from '@car-marketplace/contract/loans/records';
-import { displayPhone } from '@car-marketplace/contract/phone';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
@@ -15,6 +14,7 @@ import { useFormat, useT } from '../../i18n';
 import { useLargeText } from '../../theme';
 import { carTitle, factLine } from '../../utils/cars';
 import { selectedOffer } from '../../utils/loans';
+import { unbrokenPhone } from '../../utils/phones';
 import { Button, Checkbox, Screen, Text } from '../ui';
 import { BrowseButton } from './BrowseButton';
 import { LoanDocuments } from './LoanDocuments';
@@ -43,7 +43,7 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
   const historyChanged = refusedForHistory || changes.length > 0;
   const carBlocked = Boolean(useCar(loan.carId).data?.loanBlock) && historyChanged;
   const needsRenewal = contract.outdated || historyChanged;
-  const phone = displayPhone(useUser()?.phone ?? '').replace(/ /g, '\u00A0');
+  const phone = unbrokenPhone(useUser()?.phone ?? '');
   const openOffers = () => navigation.navigate('LoanStep', { loanId: loan.id, step: 'offers' });
 
   // The reason stands at the top, and must be seen before the button under it is pressed.

@@ -53,24 +53,25 @@ interface LabelValueProps {
   /** For a total or the figure that matters most. */
   strong?: boolean;
   color?: ColorName;
+  selectable?: boolean;
 }
 
-export function LabelValue({ label, value, strong, color }: LabelValueProps) {
-  const stacked = useLargeText();
-  const Frame = stacked ? View : Row;
+/** A value that does not fit beside its label goes under it, so that no word or figure is broken. */
+export function LabelValue({ label, value, strong, color, selectable }: LabelValueProps) {
   return (
-    <Frame accessible>
-      <Text variant="small" color="secondary" style={!stacked && styles.label}>
+    <Row wrap accessible style={styles.pair}>
+      <Text variant="small" color="secondary" style={styles.label}>
         {label}
       </Text>
       <Text
         variant={strong ? 'subheading' : 'label'}
         color={color}
-        style={!stacked && styles.value}
+        selectable={selectable}
+        style={styles.value}
       >
         {value}
       </Text>
-    </Frame>
+    </Row>
   );
 }
 
@@ -83,6 +84,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   texts: { flex: 1 },
-  label: { flex: 1, marginRight: space.sm },
-  value: { maxWidth: '60%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  pair: { rowGap: 0 },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

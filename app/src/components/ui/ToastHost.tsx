@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { currentToast, type PendingToast } from '../../context/toasts';
 import { useT } from '../../i18n';
-import { radius, shadows, space, themed, tones } from '../../theme';
+import { radius, shadows, space, textRoom, themed, tones } from '../../theme';
 import { Button, IconButton } from './Button';
 import { Icon, TONE_ICONS } from './Icon';
 import { Text } from './Text';
@@ -44,7 +44,7 @@ function SlidingToast({ toast }: { toast: PendingToast }) {
     <Animated.View style={[styles.place, { top, transform: [{ translateY }] }]}>
       <View role="alert" style={styles.toast}>
         <Icon name={TONE_ICONS[toast.tone]} color={tones[toast.tone].ink} />
-        <Text variant="label" style={styles.text}>
+        <Text variant="label" style={[styles.text, action && styles.besideButton]}>
           {toast.text}
         </Text>
         {action ? (
@@ -68,8 +68,10 @@ const useStyles = themed(colors => ({
   place: { position: 'absolute', left: space.gutter, right: space.gutter, marginTop: space.sm },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    justifyContent: 'flex-end',
+    gap: space.sm,
     padding: space.sm,
     paddingLeft: space.lg,
     borderWidth: 1,
@@ -79,4 +81,6 @@ const useStyles = themed(colors => ({
     boxShadow: shadows.floating,
   },
   text: { flex: 1 },
+  // Where the words would be squeezed, the button goes under them.
+  besideButton: { minWidth: textRoom(150) },
 }));

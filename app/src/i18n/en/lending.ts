@@ -9,7 +9,6 @@ export const lending = {
     contract: 'Contract',
     evidence: 'Evidence',
     bank: 'Bank',
-    call: 'Call {{phone}}',
     logged: 'The buyer sees when their documents are opened.',
     complete: 'Hand over',
     completeQuestion: 'Hand the car over?',

@@ -12,7 +12,6 @@ export const lending: Russian<typeof english> = {
     contract: 'Договор',
     evidence: 'Подпись',
     bank: 'Банк',
-    call: 'Позвонить {{phone}}',
     logged: 'Покупатель видит, когда открывают его документы.',
     complete: 'Выдать',
     completeQuestion: 'Выдать автомобиль?',

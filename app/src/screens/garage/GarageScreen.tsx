@@ -31,7 +31,6 @@ export function GarageScreen({ navigation }: ScreenProps<'Garage'>) {
               {owned.map(car => (
                 <ListRow
                   key={car.id}
-                  icon="car-outline"
                   title={carWithYear(car)}
                   subtitle={factLine(format.km(car.mileageKm), car.plate, car.vin)}
                   onPress={() => navigation.navigate('OwnedCar', { carId: car.id })}

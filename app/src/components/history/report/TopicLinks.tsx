@@ -1,14 +1,11 @@
 import type { VinReport } from '@car-marketplace/contract/history/records';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { size, space, tones } from '../../../theme';
+import { size, space, textRoom, tones } from '../../../theme';
 import { Icon, Row, Text, Touchable } from '../../ui';
 import { STANDING_LOOKS, type Topic, TOPIC_ICONS, TOPICS } from '../looks';
 import { summarise } from '../summaries';
 import { useWording } from '../wording';
-
-/** With large text, the two columns become one. */
-const NARROWEST_LINK = 120;
 
 interface TopicLinksProps {
   report: VinReport;
@@ -18,7 +15,6 @@ interface TopicLinksProps {
 /** The report's contents: how each topic stands, and a way to jump to it. */
 export function TopicLinks({ report, onOpen }: TopicLinksProps) {
   const words = useWording();
-  const { fontScale } = useWindowDimensions();
   return (
     <Row wrap gap="xs" style={styles.links}>
       {TOPICS.map(topic => {
@@ -29,7 +25,7 @@ export function TopicLinks({ report, onOpen }: TopicLinksProps) {
           <Touchable
             key={topic}
             aria-label={`${title}: ${text}`}
-            style={[styles.link, { minWidth: NARROWEST_LINK * fontScale }]}
+            style={styles.link}
             onPress={() => onOpen(topic)}
           >
             <Icon
@@ -53,6 +49,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexGrow: 1,
     flexBasis: '45%',
+    // One column on a narrow phone or with large text, where a title's longest word would not fit.
+    minWidth: textRoom(145),
     alignItems: 'center',
     gap: space.sm,
     minHeight: size.target,

@@ -46,6 +46,11 @@ export function useLoanSummaries() {
   return useQuery({ queryKey: loanKeys.list, queryFn: loans.summaries, enabled, ...keptOffline });
 }
 
+/** The user's loan whose car is not collected yet. An account has at most one. */
+export function useSignedLoan() {
+  return useLoanSummaries().data?.find(({ standing }) => standing === 'signed');
+}
+
 export const useLoan = (id: string) =>
   useQuery({ queryKey: loanKeys.one(id), queryFn: () => loans.read(id) });
 

@@ -92,6 +92,7 @@ describe('before the signature', () => {
     await screen.findByText('Loans would take 55.6% of your income');
     expect(screen.getByText('This car’s legal checks are missing')).toBeOnTheScreen();
     expect(screen.queryByLabelText(CODE_FIELD)).toBeNull();
+    expect(screen.getByText('Tick this to enter the code.')).toBeOnTheScreen();
 
     await press(/I understand the risk/, 'checkbox');
     await fill(CODE_FIELD, DEMO_CODE);
@@ -136,6 +137,13 @@ describe('after the signature', () => {
     network.goOffline();
     await restartApp({ path: 'loans' });
     expect(await screen.findByText('Верста Банк')).toBeOnTheScreen();
+  });
+
+  it("the car's page says that it is reserved for this buyer", async () => {
+    const { car } = await openLoanAt(server, 'signed');
+    await restartApp({ path: `cars/${car.id}` });
+    expect(await screen.findByText('The car is reserved for you.')).toBeOnTheScreen();
+    expect(screen.queryByText(/loans and viewings are closed/)).toBeNull();
   });
 
   it('deleting the account names the loan that prevents it, and leads there', async () => {

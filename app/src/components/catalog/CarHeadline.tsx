@@ -1,6 +1,7 @@
 import type { Car } from '@car-marketplace/contract/catalog/records';
 import { View } from 'react-native';
 
+import { useSignedLoan } from '../../hooks/loans';
 import { useCityName } from '../../hooks/reference';
 import { useFormat, useT } from '../../i18n';
 import { carTitle, factLine } from '../../utils/cars';
@@ -11,6 +12,7 @@ export function CarHeadline({ car }: { car: Car }) {
   const t = useT();
   const format = useFormat();
   const cityName = useCityName();
+  const isOwn = useSignedLoan()?.carId === car.id && car.status === 'reserved';
   return (
     <Stack gap="sm">
       <View>
@@ -28,7 +30,10 @@ export function CarHeadline({ car }: { car: Car }) {
         </View>
       </Row>
       {car.status !== 'available' && !car.lotId && (
-        <Notice tone="neutral" text={t(`catalog.unavailable.${car.status}`)} />
+        <Notice
+          tone={isOwn ? 'success' : 'neutral'}
+          text={t(isOwn ? 'loan.receipt.text' : `catalog.unavailable.${car.status}`)}
+        />
       )}
     </Stack>
   );

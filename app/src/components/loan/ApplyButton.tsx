@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useGate } from '../../hooks/gate';
-import { useLoanSummaries, useStartLoan } from '../../hooks/loans';
+import { useLoanSummaries, useSignedLoan, useStartLoan } from '../../hooks/loans';
 import { useT } from '../../i18n';
 import { type TypedTerms, validTerms } from '../../utils/loans';
 import { Button } from '../ui';
@@ -22,9 +22,9 @@ export function ApplyButton({ car, chosen, style }: ApplyButtonProps) {
   const gate = useGate();
   const start = useStartLoan();
   const own = useLoanSummaries().data?.filter(({ carId }) => carId === car.id) ?? [];
-  const signed = own.find(({ standing }) => standing === 'signed');
+  const signed = useSignedLoan();
 
-  if (signed) {
+  if (signed?.carId === car.id) {
     const open = () => navigation.navigate('LoanDetails', { loanId: signed.id });
     return <Button large label={t('loan.viewOwn')} onPress={open} style={style} />;
   }

@@ -63,6 +63,7 @@ function ContractToSign({ loan, offer, contract }: ContractProps) {
       {contract.debtWarning && (
         <Checkbox
           label={t('loan.signing.acceptDebt')}
+          hint={warningAccepted ? undefined : t('loan.signing.acceptDebtHint')}
           value={warningAccepted}
           onChange={setWarningAccepted}
         />

@@ -207,6 +207,7 @@ export const loan = {
     debtWarning:
       'That is over half. You risk falling behind with payments, which brings penalties and may cost you the car.',
     acceptDebt: 'I understand the risk that my payments exceed half of my income',
+    acceptDebtHint: 'Tick this to enter the code.',
     legalChecks: {
       missing: 'This car’s legal checks are missing',
       stale: 'This car’s legal checks are out of date',

@@ -18,7 +18,7 @@ export const catalog: Russian<typeof english> = {
   previousPhoto: 'Предыдущее фото',
   nextPhoto: 'Следующее фото',
   specs: 'Характеристики',
-  dealership: 'Автосалон',
+  dealership: 'Автоцентр',
   openDaily: 'Ежедневно {{opens}}:00–{{closes}}:00',
   cannotCall: 'С этого устройства нельзя позвонить.',
   gone: 'Автомобиль снят с продажи',

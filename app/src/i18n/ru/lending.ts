@@ -4,8 +4,8 @@ import type { Russian } from '../translation';
 export const lending: Russian<typeof english> = {
   handovers: {
     title: 'Выдачи по кредиту',
-    dealership: 'Салон',
-    everywhere: 'Все салоны',
+    dealership: 'Автоцентр',
+    everywhere: 'Все автоцентры',
     empty: 'Автомобилей к выдаче нет',
     emptyText: 'Кредит появится здесь, как только покупатель подпишет договор.',
     signed: 'Подписан',

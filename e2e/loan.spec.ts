@@ -1,13 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 
+import { loanAt, publishLoanCar } from './support/cars';
 import { expect, expectAccessible, signInWith, test } from './support/fixtures';
-
-// The app's folder is CommonJS.
-const { loanAt, publishLoanCar }: typeof import('../app/test/support/loans') = createRequire(
-  import.meta.url,
-)('../app/test/support/loans');
 
 const MAX_TAPS = 14;
 

@@ -1,13 +1,7 @@
-import { createRequire } from 'node:module';
-
 import type { Page } from '@playwright/test';
 
+import { loanAt, publishLoanCar } from './support/cars';
 import { expect, test } from './support/fixtures';
-
-// The app's folder is CommonJS.
-const { loanAt, publishLoanCar }: typeof import('../app/test/support/loans') = createRequire(
-  import.meta.url,
-)('../app/test/support/loans');
 
 const NARROW = { language: 'ru', viewport: { width: 320, height: 568 } } as const;
 

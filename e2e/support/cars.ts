@@ -1,6 +1,5 @@
 import { createRequire } from 'node:module';
 
 // The app's folder is CommonJS.
-export const { publishLoanCar }: typeof import('../../app/test/support/loans') = createRequire(
-  import.meta.url,
-)('../../app/test/support/loans');
+export const { loanAt, publishLoanCar }: typeof import('../../app/test/support/loans') =
+  createRequire(import.meta.url)('../../app/test/support/loans');

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, size, space, type Tone, useLargeText } from '../../theme';
+import { type ColorName, size, space, textRoom, type Tone, useLargeText } from '../../theme';
 import { Icon, IconDisc, type IconName } from './Icon';
-import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -56,11 +55,22 @@ interface LabelValueProps {
   selectable?: boolean;
 }
 
-/** A value that does not fit beside its label goes under it, so that no word or figure is broken. */
+const LETTER_WIDTH = 9;
+
+/** React Native has no `min-content`, so the room for the longest word is reckoned. */
+function narrowestWidth(words: string): number {
+  return textRoom(LETTER_WIDTH * Math.max(...words.split(' ').map(word => word.length)));
+}
+
+/** The label wraps first, and then the value goes under it, so that no word or figure is broken. */
 export function LabelValue({ label, value, strong, color, selectable }: LabelValueProps) {
   return (
-    <Row wrap accessible style={styles.pair}>
-      <Text variant="small" color="secondary" style={styles.label}>
+    <View accessible style={styles.pair}>
+      <Text
+        variant="small"
+        color="secondary"
+        style={[styles.label, { flexBasis: narrowestWidth(label) }]}
+      >
         {label}
       </Text>
       <Text
@@ -71,7 +81,7 @@ export function LabelValue({ label, value, strong, color, selectable }: LabelVal
       >
         {value}
       </Text>
-    </Row>
+    </View>
   );
 }
 
@@ -84,7 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   texts: { flex: 1 },
-  pair: { rowGap: 0 },
-  label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  label: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -2,7 +2,7 @@ import { type QueryKey, useMutation, useQueryClient } from '@tanstack/react-quer
 import { useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { toast } from '../context/toasts';
+import { currentToast, toast } from '../context/toasts';
 import { useErrorText, useT } from '../i18n';
 import { CallFailure, isUnanswered } from '../services/failure';
 import { whenIdle } from '../utils/idle';
@@ -63,6 +63,7 @@ export function useWrite<Reply, Input = void>(
   const queryClient = useQueryClient();
   const errorText = useErrorText();
   const isRunning = useRef(false);
+  const ownRetry = useRef<object>(undefined);
   const [shownByFields, setShownByFields] = useState<Error>();
 
   const mutation = useMutation({
@@ -93,12 +94,15 @@ export function useWrite<Reply, Input = void>(
 
   function announce(error: Error, input: Input) {
     const retry = { label: t('common.retry'), onPress: () => run(input) };
+    ownRetry.current = retry;
     toast(errorText(error), 'error', isUnanswered(error) ? retry : undefined);
   }
 
   function run(input: Input) {
     if (isRunning.current) return;
     isRunning.current = true;
+    // An earlier try's Retry would now send the write a second time.
+    if (ownRetry.current && currentToast.get()?.action === ownRetry.current) currentToast.set(null);
     mutation.mutate(input);
   }
 

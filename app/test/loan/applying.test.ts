@@ -26,6 +26,18 @@ describe('car details', () => {
     expect(await screen.findByRole('button', { name: 'No loan: pledged' })).toBeDisabled();
     expect(screen.queryByText('Loan calculator')).toBeNull();
   });
+
+  it("takes back a failed start's Retry once the buyer has pressed again", async () => {
+    const { car } = await publishLoanCar(server);
+    await openApp({ as: await server.newUser(), path: `cars/${car.id}` });
+    network.timeOutNext('POST /loans');
+    await press('Apply for loan');
+    await screen.findByRole('button', { name: 'Retry' });
+
+    await press('Apply for loan');
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+    await screen.findByText('Confirm who you are');
+  });
 });
 
 describe('the portal', () => {

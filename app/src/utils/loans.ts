@@ -58,7 +58,6 @@ export function summaryOf(loan: LoanApplication) {
   };
   return { id, carId, car, status, createdAt, standing: standingOf(loan), payment };
 }
-export type LoanSummary = ReturnType<typeof summaryOf>;
 
 export function isDownPayment(amountRub: number | null, priceRub: number): amountRub is number {
   return amountRub !== null && amountRub >= 0 && amountRub <= maxDownPaymentRub(priceRub);

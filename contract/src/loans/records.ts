@@ -106,7 +106,7 @@ const financedCar = z.object({
   make: z.string(),
   model: z.string(),
   year: z.int(),
-  vin: z.string().nullable(),
+  vin: z.string(),
   priceRub: z.int(),
   /** Its first photo, or its drawing. */
   picture: z.string(),

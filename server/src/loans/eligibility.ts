@@ -6,14 +6,14 @@ import { loanBlockOf } from '../catalog/loanBlock';
 import { coverOf } from '../catalog/photos';
 import type { CarRow } from '../catalog/tables';
 import type { Config } from '../platform/config';
-import { LastingRefusal, Refusal } from '../platform/refusal';
+import { found, LastingRefusal, Refusal } from '../platform/refusal';
 import type { Step } from './steps';
 import type { Loan } from './tables';
 import { expire } from './transitions';
 
 export function financedCarOf(car: CarRow, { photoHosts }: Config): FinancedCar {
   const { make, model, year, vin, priceRub } = car;
-  return { make, model, year, vin, priceRub, picture: coverOf(car, photoHosts) };
+  return { make, model, year, vin: found(vin, 'VIN'), priceRub, picture: coverOf(car, photoHosts) };
 }
 
 export function blockOf(car: CarRow, { legalRisks }: VinReport): LoanBlock | null {

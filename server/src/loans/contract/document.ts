@@ -82,7 +82,7 @@ function parties({ borrower, phone, offer, dealership, car }: Deal): PdfBlock {
       ['Продавец', `${dealership.name}, ${dealership.city}, ${dealership.address}`],
       [
         'Автомобиль',
-        `${car.make} ${car.model}, ${car.year} г. в., VIN ${car.vin ?? 'отсутствует'}, цена ${ru.rub(car.priceRub)}`,
+        `${car.make} ${car.model}, ${car.year} г. в., VIN ${car.vin}, цена ${ru.rub(car.priceRub)}`,
       ],
     ],
   };

@@ -59,7 +59,6 @@ function moneyTerms({ offer, schedule, firstPayment, lastPayment }: Deal): Term[
 
 function securityTerms({ offer, car, dealership }: Deal): Term[] {
   const title = `${car.make} ${car.model}, ${car.year}`;
-  const vin = car.vin ? `, VIN ${car.vin}` : '';
   const downPaymentRub = car.priceRub - offer.amountRub;
   return [
     [
@@ -77,8 +76,8 @@ function securityTerms({ offer, car, dealership }: Deal): Term[] {
     [
       { en: 'Security', ru: 'Обеспечение исполнения обязательств' },
       {
-        en: `The car (${title}${vin}) is pledged to the lender until the loan is repaid, at a value of ${en.rub(car.priceRub)}. You keep and use it, but may not sell it without the lender's consent.`,
-        ru: `Залог приобретаемого автомобиля (${title} г. в.${vin}) до полного возврата кредита. Залоговая стоимость — ${ru.rub(car.priceRub)}. Автомобиль остаётся у заёмщика; продать его без согласия кредитора нельзя.`,
+        en: `The car (${title}, VIN ${car.vin}) is pledged to the lender until the loan is repaid, at a value of ${en.rub(car.priceRub)}. You keep and use it, but may not sell it without the lender's consent.`,
+        ru: `Залог приобретаемого автомобиля (${title} г. в., VIN ${car.vin}) до полного возврата кредита. Залоговая стоимость — ${ru.rub(car.priceRub)}. Автомобиль остаётся у заёмщика; продать его без согласия кредитора нельзя.`,
       },
     ],
     [

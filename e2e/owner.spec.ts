@@ -96,10 +96,12 @@ test('a car is valued, inspected, offered for and sold', async ({ openApp, serve
   const tradeIn = seller.getByRole('group', { name: 'Trade-in' });
   await expect(tradeIn).toBeVisible();
   await expectAccessible(seller);
-  await buyout.getByRole('button', { name: 'Accept' }).click();
+  await tradeIn.getByRole('button', { name: 'Accept' }).click();
   await press(seller, 'Yes, accept');
-  await expect(tradeIn).toContainText('Declined');
+  await expect(buyout).toContainText('Declined');
   await see(seller, 'What happens next');
+  await press(seller, 'Browse cars');
+  await expect(seller).toHaveURL(/catalog/);
 
   await staff.reload();
   await press(staff, 'Close request');

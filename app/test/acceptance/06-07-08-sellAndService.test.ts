@@ -68,6 +68,7 @@ it('7: accepting one of two offers shows the other declined', async () => {
   expect(await (await offer('Trade-in')).findByText('Declined')).toBeOnTheScreen();
   expect((await offer('Buyout')).getByText('Accepted')).toBeOnTheScreen();
   expect(screen.getByText('What happens next')).toBeOnTheScreen();
+  expect(screen.queryByText('Browse cars')).toBeNull();
 });
 
 it('books once when the reply is lost and the user retries', async () => {

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAnswerOffer, useWithdrawSale } from '../../hooks/selling';
 import { useFormat, useT } from '../../i18n';
 import { WhenAndWhere } from '../bookings/BookingSummary';
+import { BrowseButton } from '../catalog/BrowseButton';
 import { Button, Buttons, Card, ConfirmButton, Notice, Text } from '../ui';
 import { Estimate } from './Estimate';
 import { SaleHeading } from './SaleHeading';
@@ -64,7 +65,12 @@ function NextStep({
   }
   if (status === 'accepted' && accepted) {
     const text = t(`selling.afterAccepting.${accepted.kind}`);
-    return <Notice tone="success" title={t('selling.whatNext')} text={text} />;
+    return (
+      <>
+        <Notice tone="success" title={t('selling.whatNext')} text={text} />
+        {accepted.kind === 'tradein' && <BrowseButton />}
+      </>
+    );
   }
   if (status === 'inspected' || status === 'declined') {
     return <Notice text={t(`selling.next.${status}`)} />;

@@ -1,5 +1,6 @@
 export const catalog = {
   title: 'Catalog',
+  browse: 'Browse cars',
   details: 'Car details',
   search: 'Search make or model',
   total_one: '{{total}} car',

@@ -260,7 +260,6 @@ export const loan = {
     title: 'Loans',
     empty: 'No loans yet',
     emptyText: 'Choose a car and apply. It takes about two minutes.',
-    browse: 'Browse cars',
   },
   details: {
     title: 'Loan details',

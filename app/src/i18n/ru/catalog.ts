@@ -3,6 +3,7 @@ import type { Russian } from '../translation';
 
 export const catalog: Russian<typeof english> = {
   title: 'Каталог',
+  browse: 'Выбрать автомобиль',
   details: 'Автомобиль',
   search: 'Марка или модель',
   total_one: '{{total}} автомобиль',

@@ -282,7 +282,6 @@ export const loan: Russian<typeof english> = {
     title: 'Кредиты',
     empty: 'Кредитов пока нет',
     emptyText: 'Выберите автомобиль и подайте заявку. Это займёт около двух минут.',
-    browse: 'Выбрать автомобиль',
   },
   details: {
     title: 'О кредите',

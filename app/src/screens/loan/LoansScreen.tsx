@@ -19,7 +19,7 @@ export function LoansScreen({ navigation }: ScreenProps<'Loans'>) {
               icon="bank-outline"
               title={t('loan.list.empty')}
               text={t('loan.list.emptyText')}
-              action={{ label: t('loan.list.browse'), onPress: browse }}
+              action={{ label: t('catalog.browse'), onPress: browse }}
             />
           ) : (
             loans.map(({ id, car, standing, payment, createdAt }) => (

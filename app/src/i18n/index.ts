@@ -1,3 +1,3 @@
 export { useErrorText, useFieldErrorText } from './errorText';
-export { type Format, useFormat } from './format';
-export { i18n, type Language, languagePreference, useLanguage, useT } from './language';
+export { useFormat } from './format';
+export { languagePreference, useLanguage, useT } from './language';

@@ -1,5 +1,5 @@
-export { type ColorName, type Palette, shadows, type Tone, tones } from './palettes';
-export { type Scheme, schemePreference, themed, useColors, useScheme } from './scheme';
+export { type ColorName, shadows, type Tone, tones } from './palettes';
+export { schemePreference, themed, useColors, useScheme } from './scheme';
 export {
   radius,
   size,

@@ -7,7 +7,7 @@ import { type Account, DEMO_CODE, type DemoServer } from './demoServer';
 /** Of the person whom the portal's stand-in verifies. */
 export const PASSPORT_NUMBER = '738291';
 
-export const ANSWERS = {
+const ANSWERS = {
   incomeRub: 180_000,
   employment: 'employed',
   employer: 'Northern Shipyard',

@@ -2,7 +2,7 @@ import { INK, PAGE, type TextStyle } from './document';
 
 export type Pen = PDFKit.PDFDocument;
 
-export const BODY_SIZE = 9.5;
+const BODY_SIZE = 9.5;
 export const LINE_GAP = 1;
 
 /** Sets the pen to a style, and gives the options to write or measure with. */

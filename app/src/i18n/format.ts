@@ -7,22 +7,16 @@ type Moment = string | number | Date;
 
 const LOCALES = { en: 'en-GB', ru: 'ru-RU' };
 const NO_BREAK = '\u00A0';
-const THOUSANDS_MARKS = { en: ',', ru: NO_BREAK };
-const BEFORE_THOUSANDS = /\B(?=(\d{3})+$)/g;
 const DAY_ONLY = /^\d{4}-\d{2}-\d{2}$/;
+/** Russian dates end in a one-letter word for the year, which must not be left alone on a line. */
+const BEFORE_YEAR_MARK = / (?=г\.)/;
 const CLOCK = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 
 /** Intl formatters are slow to make, so each is made at first use and kept. */
 function numberFormat(language: Language, options: Intl.NumberFormatOptions) {
   let formatter: Intl.NumberFormat | undefined;
-  return (value: number) => {
-    // The first screen has only whole numbers, and need not wait for the locale's data.
-    if (Number.isSafeInteger(value) && !options.minimumFractionDigits) {
-      return String(value).replace(BEFORE_THOUSANDS, THOUSANDS_MARKS[language]);
-    }
-    formatter ??= new Intl.NumberFormat(LOCALES[language], options);
-    return formatter.format(value);
-  };
+  return (value: number) =>
+    (formatter ??= new Intl.NumberFormat(LOCALES[language], options)).format(value);
 }
 
 function dateFormat(language: Language, options: Intl.DateTimeFormatOptions) {
@@ -34,7 +28,9 @@ function dateFormat(language: Language, options: Intl.DateTimeFormatOptions) {
     const formatter =
       byZone.get(timeZone) ?? new Intl.DateTimeFormat(LOCALES[language], { ...options, timeZone });
     byZone.set(timeZone, formatter);
-    return formatter.format(typeof moment === 'string' ? parseISO(moment) : moment);
+    return formatter
+      .format(typeof moment === 'string' ? parseISO(moment) : moment)
+      .replace(BEFORE_YEAR_MARK, NO_BREAK);
   };
 }
 

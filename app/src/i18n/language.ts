@@ -3,7 +3,6 @@ import { useSyncExternalStore } from 'react';
 
 import { createPreference } from '../utils/preference';
 import { createStore } from '../utils/store';
-import { deviceLocale } from './deviceLocale';
 import * as en from './en';
 import * as ru from './ru';
 import type { Russian } from './translation';
@@ -23,7 +22,8 @@ export const languagePreference = createPreference('language', ['system', 'en', 
 function chosenLanguage(): Language {
   const choice = languagePreference.get();
   if (choice !== 'system') return choice;
-  return deviceLocale().startsWith('ru') ? 'ru' : 'en';
+  // Any formatter knows the device's locale, and this one loads no time zones at start.
+  return new Intl.NumberFormat().resolvedOptions().locale.startsWith('ru') ? 'ru' : 'en';
 }
 
 const language = createStore(chosenLanguage());

@@ -2,6 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { expect, hasAllCode, LATER_CODE, test } from './support/fixtures';
 
+// A server of its own, where no other file's car without photos comes first.
+test.use({ serverOptions: { cars: 30 } });
+
 const firstCard = (page: Page) => page.getByTestId('car-card').first();
 const retry = (page: Page) => page.getByRole('button', { name: 'Retry' });
 const carHistory = (page: Page) => page.getByRole('heading', { name: 'History', exact: true });
@@ -25,6 +28,7 @@ test('screens and sheets that are first opened offline still open', async ({ ope
   await expect(page.getByRole('button', { name: 'Next photo' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Chat' }).click();
+  await expect(page.getByText('Ask our experts about')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Phone number' })).toBeVisible();
 });
 

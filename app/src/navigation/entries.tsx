@@ -21,6 +21,8 @@ export interface Entry<Props = never> {
   /** A guest meets Sign-in in its place, and the screen itself once signed in. */
   access: 'guest' | 'user' | 'staff';
   title: ParseKeys;
+  /** What signing in gives, for a guest who has not asked for it. */
+  pitch?: ParseKeys;
   /** False for a screen that draws its own way back. A tab never has a header. */
   header?: false;
   component: FunctionComponent<Props>;
@@ -34,12 +36,15 @@ interface GateProps {
   children: ReactNode;
 }
 
-function Gate({ entry: { access, title }, isTab, children }: GateProps) {
+function Gate({ entry: { access, title, pitch }, isTab, children }: GateProps) {
   const t = useT();
   const user = useUser();
   const isFocused = useIsFocused();
   if (access === 'guest') return children;
-  if (!user) return isFocused && <SignInForm title={isTab ? t(title) : undefined} />;
+  if (!user)
+    return (
+      isFocused && <SignInForm title={isTab ? t(title) : undefined} pitch={pitch && t(pitch)} />
+    );
   if (access === 'user' || user.role === 'staff') return children;
   return (
     <Screen>

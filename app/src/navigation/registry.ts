@@ -16,6 +16,7 @@ export const tabs: { [Name in keyof TabRoutes]?: Entry<TabProps<Name>> } = {
     path: 'sell',
     access: 'user',
     title: 'shell.tabs.Sell',
+    pitch: 'selling.promise',
     component: loadedOnSight(
       async () => (await import('../screens/selling/ValuationScreen')).ValuationScreen,
     ),
@@ -32,6 +33,7 @@ export const tabs: { [Name in keyof TabRoutes]?: Entry<TabProps<Name>> } = {
     path: 'chat',
     access: 'user',
     title: 'shell.tabs.Chat',
+    pitch: 'chat.promise',
     component: loadedOnSight(
       async () => (await import('../screens/chat/TopicsScreen')).TopicsScreen,
     ),

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useT } from '../../i18n';
-import { unbrokenPhone } from '../../utils/phones';
 import { radius, space, themed } from '../../theme';
+import { unbrokenPhone } from '../../utils/phones';
 import { Button, Card, Icon, Screen, Stack, Text } from '../ui';
 import { CodeStep } from './CodeStep';
 import { type Challenge, PhoneStep } from './PhoneStep';
 
 /** Fills a screen. `title` is for one that has no navigation header. */
-export function SignInForm({ title }: { title?: string }) {
+export function SignInForm({ title, pitch }: { title?: string; pitch?: string }) {
   const t = useT();
   const styles = useStyles();
   const [challenge, setChallenge] = useState<Challenge>();
@@ -23,6 +23,7 @@ export function SignInForm({ title }: { title?: string }) {
 
   return (
     <Screen title={title}>
+      {pitch && !awaited && <Text color="secondary">{pitch}</Text>}
       <Stack gap="sm" style={styles.intro}>
         <View style={styles.logo}>
           <Icon name="car-outline" size={36} color="onPrimary" />

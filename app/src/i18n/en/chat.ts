@@ -1,4 +1,5 @@
 export const chat = {
+  promise: 'Ask our experts about a breakdown, an accident, maintenance or choosing a car.',
   yours: 'Your conversations',
   pickTopic: 'Ask an expert about',
   topics: {

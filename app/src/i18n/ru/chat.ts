@@ -2,6 +2,7 @@ import type { chat as english } from '../en/chat';
 import type { Russian } from '../translation';
 
 export const chat: Russian<typeof english> = {
+  promise: 'Спросите наших экспертов о поломке, ДТП, обслуживании или выборе автомобиля.',
   yours: 'Ваши диалоги',
   pickTopic: 'О чём спросить эксперта?',
   topics: {

@@ -3,7 +3,6 @@ import { asc, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import { type HistoryDigest, UNCHECKED } from '../history/digest';
 import { historyDigests } from '../history/tables';
 import { prepared } from '../platform/database/prepared';
-import { isAnyOf } from '../platform/database/queries';
 import type { Queryable } from '../platform/database/types';
 import type { Listing } from './listing';
 import { cars, type CarRow } from './tables';
@@ -22,8 +21,11 @@ function carsWithHistories(db: Queryable) {
     .leftJoin(historyDigests, eq(digestVin, cars.vin));
 }
 
+// The subquery hides the list's length, or PostgreSQL would plan every call anew.
 const carsById = prepared('cars_by_id', db =>
-  carsWithHistories(db).where(isAnyOf(cars.id, sql.placeholder('ids'))),
+  carsWithHistories(db).where(
+    sql`${cars.id} = any((select ${sql.placeholder('ids')}::uuid[])::uuid[])`,
+  ),
 );
 
 export async function loadCars(db: Queryable, ids: readonly string[]): Promise<StoredCar[]> {

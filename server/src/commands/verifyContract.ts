@@ -36,7 +36,7 @@ export async function verifyContract(file: string, options: { key: string; pdf?:
     `  Borrower  ${signer.fullName}, ${displayPhone(facts.phone)}`,
     `  Lender    ${offer.bank}`,
     `  Loan      ${en.rub(offer.amountRub)} at ${en.percent(offer.ratePct)} for ${offer.termMonths} months`,
-    `  Car       ${car.make} ${car.model}, ${car.year}, VIN ${car.vin ?? 'none'}`,
+    `  Car       ${car.make} ${car.model}, ${car.year}, VIN ${car.vin}`,
     `  SHA-256   ${contract.sha256}`,
     `  Key       ${keyId ?? 'unnamed'}`,
   ];

@@ -27,7 +27,7 @@ export class Facets {
   }
 
   private count({ make, model, city }: CarRow, change: number): void {
-    const models: Counts = this.models.get(make) ?? new Map<string, number>();
+    const models = this.models.get(make) ?? new Map<string, number>();
     this.models.set(make, models);
     this.countName(models, model, change);
     this.countName(this.cities, city, change);

@@ -15,6 +15,8 @@ export function SignInForm({ title, pitch }: { title?: string; pitch?: string })
   const [challenge, setChallenge] = useState<Challenge>();
   const [editingPhone, setEditingPhone] = useState(false);
   const awaited = editingPhone ? undefined : challenge;
+  // It takes the logo's room, or a small phone would hide the button.
+  const showsPitch = !!pitch && !awaited;
 
   function awaitCode(sent: Challenge) {
     setChallenge(sent);
@@ -23,11 +25,13 @@ export function SignInForm({ title, pitch }: { title?: string; pitch?: string })
 
   return (
     <Screen title={title}>
-      {pitch && !awaited && <Text color="secondary">{pitch}</Text>}
+      {showsPitch && <Text color="secondary">{pitch}</Text>}
       <Stack gap="sm" style={styles.intro}>
-        <View style={styles.logo}>
-          <Icon name="car-outline" size={36} color="onPrimary" />
-        </View>
+        {!showsPitch && (
+          <View style={styles.logo}>
+            <Icon name="car-outline" size={36} color="onPrimary" />
+          </View>
+        )}
         <Text role="heading" variant="title" centered>
           {t(awaited ? 'auth.codeTitle' : 'auth.phoneTitle')}
         </Text>

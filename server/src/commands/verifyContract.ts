@@ -1,6 +1,7 @@
 import { createPublicKey, type KeyObject } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 
+import { carWithYear } from '@car-marketplace/contract/garage/records';
 import { displayPhone } from '@car-marketplace/contract/phone';
 
 import { en } from '../loans/contract/figures';
@@ -36,7 +37,7 @@ export async function verifyContract(file: string, options: { key: string; pdf?:
     `  Borrower  ${signer.fullName}, ${displayPhone(facts.phone)}`,
     `  Lender    ${offer.bank}`,
     `  Loan      ${en.rub(offer.amountRub)} at ${en.percent(offer.ratePct)} for ${offer.termMonths} months`,
-    `  Car       ${car.make} ${car.model}, ${car.year}, VIN ${car.vin}`,
+    `  Car       ${carWithYear(car)}, VIN ${car.vin}`,
     `  SHA-256   ${contract.sha256}`,
     `  Key       ${keyId ?? 'unnamed'}`,
   ];

@@ -1,3 +1,5 @@
+import { carWithYear } from '@car-marketplace/contract/garage/records';
+
 import { historyPdfBlocks } from '../../history/pdf/blocks';
 import { kilometres } from '../../history/pdf/wording';
 import { readReport } from '../../history/reading';
@@ -12,7 +14,7 @@ const MAX_DRAWN_AT_ONCE = 8;
 
 async function drawReport({ db, clock }: Platform, car: CarRow): Promise<Download> {
   const report = await readReport(db, car, clock.now());
-  const name = `${car.make} ${car.model}, ${car.year}`;
+  const name = carWithYear(car);
   const bytes = await renderPdf({
     title: `История автомобиля: ${name}`,
     createdAt: new Date(report.asOf),

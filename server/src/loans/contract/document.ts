@@ -1,3 +1,4 @@
+import { carWithYear } from '@car-marketplace/contract/garage/records';
 import { needsDebtWarning } from '@car-marketplace/contract/loans/limits';
 import { KOPECKS_IN_RUB, totalInterestKop } from '@car-marketplace/contract/loans/maths';
 import type { ContractTerm, LegalChecks } from '@car-marketplace/contract/loans/records';
@@ -80,10 +81,7 @@ function parties({ borrower, phone, offer, dealership, car }: Deal): PdfBlock {
         ),
       ],
       ['Продавец', `${dealership.name}, ${dealership.city}, ${dealership.address}`],
-      [
-        'Автомобиль',
-        `${car.make} ${car.model}, ${car.year} г. в., VIN ${car.vin}, цена ${ru.rub(car.priceRub)}`,
-      ],
+      ['Автомобиль', `${carWithYear(car)} г. в., VIN ${car.vin}, цена ${ru.rub(car.priceRub)}`],
     ],
   };
 }

@@ -1,3 +1,4 @@
+import { carWithYear } from '@car-marketplace/contract/garage/records';
 import { PENALTY_PCT_A_YEAR } from '@car-marketplace/contract/loans/limits';
 import type { Bilingual, ContractTerm } from '@car-marketplace/contract/loans/records';
 
@@ -58,7 +59,7 @@ function moneyTerms({ offer, schedule, firstPayment, lastPayment }: Deal): Term[
 }
 
 function securityTerms({ offer, car, dealership }: Deal): Term[] {
-  const title = `${car.make} ${car.model}, ${car.year}`;
+  const title = carWithYear(car);
   const downPaymentRub = car.priceRub - offer.amountRub;
   return [
     [

@@ -65,9 +65,10 @@ export function readSection<S extends HistorySection>(
   const failures: { source: string; checkedAt: number }[] = [];
   for (const check of checks) {
     const findings = check[section] as FindingOf<S>[] | 'unavailable' | undefined;
+    if (!findings) continue;
     const origin = { source: check.source, checkedAt: knownBy(check) };
     if (findings === 'unavailable') failures.push(origin);
-    else if (findings) given.push({ ...origin, statedAt: Date.parse(check.checkedAt), findings });
+    else given.push({ ...origin, statedAt: Date.parse(check.checkedAt), findings });
   }
 
   const answers = standing(given);

@@ -122,11 +122,8 @@ export class Router {
 
       const run = async () => toJson(endpoint, await answer());
       const isKeyed = caller && method !== 'GET' && IDEMPOTENCY_HEADER in request.headers;
-      sendJson(
-        reply,
-        await (isKeyed ? writeOnce(this.platform, caller, request, run) : run()),
-        this.platform.clock,
-      );
+      const json = await (isKeyed ? writeOnce(this.platform, caller, request, run) : run());
+      sendJson(reply, json, this.platform.clock);
     };
 
     // After the limit by address, and before the body is read, so that a stranger can neither flood
